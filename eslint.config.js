@@ -1,0 +1,66 @@
+const { defineConfig, globalIgnores } = require('eslint/config')
+const expo = require('eslint-config-expo/flat')
+const prettier = require('eslint-config-prettier')
+const globals = require('globals')
+
+// Each layer may import only the layers after it.
+const LAYERS = ['screens', 'components', 'hooks', 'redux', 'i18n', 'recordings', 'boxes']
+const FOUNDATIONS = ['theme', 'time.js', 'text.js', 'emitter.js']
+
+const inSource = (names) => names.map((name) => `./src/${name}`)
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: inSource(LAYERS.slice(0, index + 1)),
+  })),
+  { target: inSource(FOUNDATIONS), from: inSource(LAYERS) },
+  { target: './src/device', from: inSource(['screens', 'components', 'hooks', 'redux']) },
+  {
+    target: ['./App.js', ...inSource([...LAYERS, ...FOUNDATIONS])],
+    from: './src/device',
+    message: 'Only an entry imports the device adapters.',
+  },
+  { target: ['./src', './App.js', './index.js'], from: ['./dev', './test', './e2e', './bench'] },
+  { target: './src', from: ['./App.js', './index.js'] },
+]
+
+const ownBarrel = { regex: '^\\.\\.?(/|/index)?$', message: 'Import the file, not its barrel.' }
+const framework = { regex: '^(react|expo|@react|@expo|@reduxjs)', message: 'Keep this layer pure.' }
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\(|hsla?\\()/i]',
+  message: 'Colours belong in src/theme.',
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
+  expo,
+  prettier,
+  {
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/**', 'App.js', 'index.js'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'fetch', '__DEV__'],
+      'no-restricted-imports': ['error', { patterns: [ownBarrel] }],
+      'no-restricted-syntax': ['error', colourLiteral],
+    },
+  },
+  { files: ['src/theme/**'], rules: { 'no-restricted-syntax': 'off' } },
+  {
+    files: ['src/boxes/**', 'src/recordings/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [ownBarrel, framework] }] },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.config.js', '{test,e2e,bench,scripts,plugins}/**'],
+    languageOptions: { globals: globals.node },
+  },
+])

@@ -1,0 +1,43 @@
+const fs = require('node:fs')
+const http = require('node:http')
+const path = require('node:path')
+const { chromium } = require('@playwright/test')
+const serveHandler = require('serve-handler')
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+function findChromium() {
+  const onPath = process.env.PATH.split(path.delimiter)
+    .flatMap((folder) => CHROMIUM_NAMES.map((name) => path.join(folder, name)))
+    .find((candidate) => fs.existsSync(candidate))
+  const found = process.env.CHROMIUM ?? onPath
+  if (!found)
+    throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM to its path.')
+  return found
+}
+
+function launchOptions() {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] }
+}
+
+/** Serves the export of the dev entry on loopback. Port 0 takes any free one. */
+async function serveExport(port = 0) {
+  const options = { public: path.join(__dirname, '../dev/dist') }
+  const server = http.createServer((request, response) => serveHandler(request, response, options))
+  await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve))
+  return { baseURL: `http://127.0.0.1:${server.address().port}`, close: () => server.close() }
+}
+
+/** Runs `task(newPage)` with the export served and Chromium open, and closes both. */
+async function withBrowser(task) {
+  const { baseURL, close } = await serveExport()
+  const browser = await chromium.launch(launchOptions())
+  try {
+    return await task((options) => browser.newPage({ baseURL, ...options }))
+  } finally {
+    await browser.close()
+    close()
+  }
+}
+
+module.exports = { launchOptions, serveExport, withBrowser }

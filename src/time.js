@@ -1,0 +1,32 @@
+import { DateTime } from 'luxon'
+
+export const SECOND = 1000
+export const MINUTE = 60 * SECOND
+
+/** Milliseconds on a clock that never jumps, unlike the time of day. */
+export function now() {
+  return performance.now()
+}
+
+function twoDigits(value) {
+  return String(Math.floor(value)).padStart(2, '0')
+}
+
+/** A length or position in a video: 01:35. */
+export function formatDuration(ms) {
+  return `${twoDigits(ms / MINUTE)}:${twoDigits((ms % MINUTE) / SECOND)}`
+}
+
+/** A bout timer: 01:35, or 08.4 under ten seconds. */
+export function formatTimer(ms) {
+  if (ms >= 10 * SECOND) return formatDuration(ms)
+  return `${twoDigits(ms / SECOND)}.${Math.floor((ms % SECOND) / 100)}`
+}
+
+/** "Today 14:05", "3 Jan 18:30" or, in another year, "3 Jan 2026 18:30". */
+export function formatMoment(iso, { locale, today }) {
+  const moment = DateTime.fromISO(iso, { locale })
+  const present = DateTime.now()
+  if (moment.toISODate() === present.toISODate()) return `${today} ${moment.toFormat('HH:mm')}`
+  return moment.toFormat(moment.year === present.year ? 'd LLL HH:mm' : 'd LLL yyyy HH:mm')
+}
