@@ -1,0 +1,55 @@
+import { createEmitter } from '../emitter'
+
+/**
+ * The app's only way to the radio. A scanner listens; it never connects, pairs or writes.
+ *
+ * @typedef {object} BoxScanner
+ * @property {() => void} start Asks for permission if need be, then listens until `stop`.
+ * @property {() => void} stop
+ * @property {() => void} retry Asks for permission again.
+ * @property {() => void} openSettings Opens the system page that removes the present obstacle.
+ * @property {(listener: (raw: Packet) => void) => Function} onPacket
+ * @property {(listener: () => void) => Function} onStateChange
+ * @property {'on' | 'off' | 'denied'} bluetoothState
+ * @property {?string} obstacle Exactly why the state is not 'on': a key of `STATE_BY_OBSTACLE`.
+ *
+ * @typedef {object} Packet
+ * @property {string} address
+ * @property {?string} name
+ * @property {?number} rssi
+ * @property {?string} data Manufacturer data in base64, company ID included.
+ */
+
+const STATE_BY_OBSTACLE = {
+  poweredOff: 'off',
+  locationOff: 'off',
+  unsupported: 'off',
+  bluetoothDenied: 'denied',
+  locationDenied: 'denied',
+}
+
+/**
+ * Builds a BoxScanner. `drive` gets the two ways to report, and returns the four commands.
+ *
+ * @returns {BoxScanner}
+ */
+export function createBoxScanner(drive) {
+  const packets = createEmitter()
+  const stateChanges = createEmitter()
+
+  function reportObstacle(obstacle) {
+    if (obstacle === scanner.obstacle) return
+    scanner.obstacle = obstacle
+    scanner.bluetoothState = STATE_BY_OBSTACLE[obstacle] ?? 'on'
+    stateChanges.emit()
+  }
+
+  const scanner = {
+    bluetoothState: 'on',
+    obstacle: null,
+    onPacket: packets.subscribe,
+    onStateChange: stateChanges.subscribe,
+    ...drive({ reportPacket: packets.emit, reportObstacle }),
+  }
+  return scanner
+}
