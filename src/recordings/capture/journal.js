@@ -1,0 +1,49 @@
+import { now } from '../../time'
+import { ensureDraft, updateRecording } from '../storage/recordingRows'
+import { appendRows } from '../storage/timelineRows'
+import { createTimelineWriter } from '../timeline/writer'
+
+/** Keeps a draft and its timeline in the database as the bout goes, so that a crash loses neither. */
+export function openJournal({ library, feed }, draft) {
+  const startedAt = now()
+  const writer = createTimelineWriter(startedAt)
+  const unfollow = draft.boxId ? feed.follow(draft.boxId, writer.hear) : null
+  let stoppedMs = null
+  let unsavedRows = []
+  let isSaved = false
+  let flushing = Promise.resolve()
+
+  async function write() {
+    unsavedRows = unsavedRows.concat(stoppedMs === null ? writer.take(now()) : writer.take())
+    if (isSaved && unsavedRows.length === 0 && stoppedMs === null) return true
+    try {
+      await library.transact(async (db) => {
+        await ensureDraft(db, draft)
+        await appendRows(db, draft.id, unsavedRows)
+        if (stoppedMs !== null) await updateRecording(db, draft.id, { stoppedMs })
+      })
+      unsavedRows = []
+      isSaved = true
+    } catch {
+      isSaved = false
+    }
+    return isSaved
+  }
+
+  /** Writes a batch. Resolves to false if that failed, and the next batch tries its rows again. */
+  function flush() {
+    flushing = flushing.then(write)
+    return flushing
+  }
+
+  /** Ends the timeline now, and returns how long after the start that is. */
+  function close() {
+    unfollow?.()
+    stoppedMs = Math.round(now() - startedAt)
+    flush()
+    return stoppedMs
+  }
+
+  flush()
+  return { flush, close }
+}
