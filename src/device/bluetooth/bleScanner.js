@@ -1,0 +1,102 @@
+import { AppState } from 'react-native'
+import { BleErrorCode, BleManager, State } from 'react-native-ble-plx'
+import { createBoxScanner } from '../../boxes'
+import { createLastingScan } from './lastingScan'
+import { findRefusal, openSettingsFor, requestPermissions } from './permissions'
+
+// Unknown and Resetting are missing on purpose: they mean wait, with no scan and no banner.
+const OBSTACLE_BY_RADIO_STATE = {
+  [State.PoweredOff]: 'poweredOff',
+  [State.Unauthorized]: 'bluetoothDenied',
+  [State.Unsupported]: 'unsupported',
+}
+
+const OBSTACLE_BY_ERROR_CODE = {
+  [BleErrorCode.BluetoothPoweredOff]: 'poweredOff',
+  [BleErrorCode.BluetoothUnauthorized]: 'bluetoothDenied',
+  [BleErrorCode.BluetoothUnsupported]: 'unsupported',
+  [BleErrorCode.LocationServicesDisabled]: 'locationOff',
+}
+
+function driveRadio({ reportPacket, reportObstacle }) {
+  let manager = null
+  let scan = null
+  let subscriptions = []
+  let radioState = State.Unknown
+  let refusal = null
+  let scanErrorCode = null
+  let isAsking = false
+
+  function findObstacle() {
+    const ofRadio = OBSTACLE_BY_RADIO_STATE[radioState]
+    if (ofRadio === 'unsupported') return ofRadio
+    return refusal ?? ofRadio ?? OBSTACLE_BY_ERROR_CODE[scanErrorCode] ?? null
+  }
+
+  function update() {
+    // An unfiltered scan hears nothing in the background, and may not come back from there.
+    const isListening = subscriptions.length > 0 && AppState.currentState !== 'background'
+    scan?.setWanted(isListening && !isAsking && !refusal && radioState === State.PoweredOn)
+    reportObstacle(findObstacle())
+  }
+
+  function onDevice({ id, localName, rssi, manufacturerData }) {
+    // Not `name`, which the system caches and can be stale.
+    reportPacket({ address: id, name: localName, rssi, data: manufacturerData })
+  }
+
+  function onOutcome(errorCode) {
+    scanErrorCode = errorCode
+    update()
+  }
+
+  function onRadioState(state) {
+    if (state !== radioState) scanErrorCode = null
+    radioState = state
+    update()
+  }
+
+  // A permission prompt flips the app state, so asking from here would loop.
+  async function onAppState(appState) {
+    if (appState !== 'active' || isAsking) return update()
+    refusal = await findRefusal()
+    onRadioState(await manager.state())
+  }
+
+  async function askPermission() {
+    if (isAsking) return
+    isAsking = true
+    try {
+      await requestPermissions()
+    } finally {
+      refusal = await findRefusal()
+      isAsking = false
+      update()
+    }
+  }
+
+  return {
+    start() {
+      if (subscriptions.length > 0) return
+      // Made no earlier than this, because it raises the iOS prompt.
+      manager ??= new BleManager()
+      scan ??= createLastingScan(manager, { onDevice, onOutcome })
+      subscriptions = [
+        manager.onStateChange(onRadioState, true),
+        AppState.addEventListener('change', onAppState),
+      ]
+      askPermission()
+    },
+    stop() {
+      subscriptions.splice(0).forEach((subscription) => subscription.remove())
+      update()
+    },
+    retry: askPermission,
+    openSettings: () => openSettingsFor(findObstacle()),
+  }
+}
+
+/** The BoxScanner of a real phone. */
+export function createBleScanner() {
+  return createBoxScanner(driveRadio)
+}

@@ -1,0 +1,7 @@
+export { createBleScanner } from './bluetooth/bleScanner'
+export { camera } from './camera'
+export { files } from './files'
+export { screen } from './screen'
+export { sharing } from './sharing'
+export { storageAdapters } from './storage'
+export { videos } from './videos'
