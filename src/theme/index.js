@@ -1,0 +1,3 @@
+export { FONT_FILES, typefaces } from './fonts'
+export * from './metrics'
+export { themedStyles, themes } from './themes'

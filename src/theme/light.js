@@ -1,0 +1,32 @@
+import { amber, green, indigo, neutral, periwinkle, red } from './palette'
+
+const roles = {
+  primary: indigo(40),
+  onPrimary: neutral(100),
+  primaryContainer: periwinkle(93),
+  onPrimaryContainer: indigo(20),
+  background: neutral(96),
+  surface: neutral(100),
+  onSurface: neutral(9),
+  surfaceVariant: neutral(91),
+  onSurfaceVariant: neutral(37),
+  outline: neutral(50),
+  outlineVariant: neutral(87),
+  error: red(36),
+  onError: neutral(100),
+}
+
+export default {
+  ...roles,
+  raised: roles.surface,
+  appBar: roles.primary,
+  onAppBar: roles.onPrimary,
+  onAppBarMuted: periwinkle(90),
+  recordAction: red(80),
+  warning: amber(26),
+  breakClock: roles.primary,
+  fencer: { left: red(45), right: green(30) },
+  cardEdge: neutral(25),
+  toast: indigo(24),
+  onToast: neutral(100),
+}
