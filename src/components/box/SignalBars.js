@@ -1,0 +1,34 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { MAX_BARS } from '../../boxes'
+import { selectBox } from '../../redux'
+
+const BARS = Array.from({ length: MAX_BARS }, (_, index) => index + 1)
+
+const SignalBars = ({ boxId, color, size = 16 }) => {
+  const { t } = useTranslation()
+  const bars = useSelector((state) => selectBox(state, boxId).bars)
+
+  return (
+    <View role="img" aria-label={t('box.signal', { bars, max: MAX_BARS })} style={styles.meter}>
+      {BARS.map((bar) => (
+        <View
+          key={bar}
+          style={[
+            { width: size / 5, height: (size * bar) / MAX_BARS, backgroundColor: color },
+            bar > bars && styles.unlit,
+          ]}
+        />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 1.5 },
+  unlit: { opacity: 0.25 },
+})
+
+export default memo(SignalBars)

@@ -1,0 +1,61 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { Modal, Text } from 'react-native-paper'
+import { GUTTER, themedStyles } from '../../theme'
+import ActionButton from '../controls/ActionButton'
+
+/** Every dialog's frame. It scrolls, and stays above the keyboard. Render it inside a Portal. */
+const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTypedText }) => {
+  const { t } = useTranslation()
+  const styles = useStyles()
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <View style={styles.aboveKeyboard}>
+        <Modal
+          visible
+          dismissable={!holdsTypedText}
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('common.close')}
+          contentContainerStyle={styles.card}
+        >
+          <ScrollView role="dialog" aria-label={title} keyboardShouldPersistTaps="handled">
+            <View style={styles.heading}>
+              <Text role="heading" variant="titleLarge">
+                {title}
+              </Text>
+              {help && (
+                <Text variant="bodyLarge" style={styles.help}>
+                  {help}
+                </Text>
+              )}
+            </View>
+            <View style={styles.body}>{children}</View>
+            <View style={styles.actions}>
+              <ActionButton label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+              {action && <ActionButton {...action} />}
+            </View>
+          </ScrollView>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  aboveKeyboard: { flex: 1 },
+  card: {
+    width: '92%',
+    maxWidth: 440,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    borderRadius: 24,
+    backgroundColor: colors.raised,
+  },
+  heading: { gap: 8, padding: 24, paddingBottom: 12 },
+  help: { color: colors.onSurfaceVariant },
+  body: { paddingHorizontal: 24 - GUTTER },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
+}))
+
+export default AppDialog

@@ -1,0 +1,8 @@
+export { default as useAppState } from './useAppState'
+export { default as useBoxName } from './useBoxName'
+export { default as useBoxSummary } from './useBoxSummary'
+export { default as useKeepAwake } from './useKeepAwake'
+export { default as useLiveBoxes } from './useLiveBoxes'
+export { default as usePolled } from './usePolled'
+export { default as useRouteBox } from './useRouteBox'
+export { default as useServices, ServicesContext } from './useServices'
