@@ -1,0 +1,103 @@
+import { useEffect } from 'react'
+import { NavigationContainer } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import * as SplashScreen from 'expo-splash-screen'
+import { useTranslation } from 'react-i18next'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { Portal, useTheme } from 'react-native-paper'
+import { useReducedMotion } from 'react-native-reanimated'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider as StoreProvider, useDispatch } from 'react-redux'
+import { PersistGate } from 'redux-persist/integration/react'
+import { Appearance, ErrorBoundary, FocusGate, Toasts } from './src/components'
+import { ServicesContext } from './src/hooks'
+import { openLibrary, startListening } from './src/redux'
+import {
+  BoxSettingsScreen,
+  LibraryScreen,
+  RecorderScreen,
+  RecordingDetailScreen,
+  ScannerScreen,
+  SettingsScreen,
+  SingleBoxScreen,
+  WatchScreen,
+} from './src/screens'
+
+// The splash covers the wait for the saved theme and the fonts, so nothing flashes.
+SplashScreen.preventAutoHideAsync()
+
+const Stack = createStackNavigator()
+
+// A swipe from the edge would fight with scrubbing, and with a hand that holds the camera.
+const NO_SWIPE_BACK = { gestureEnabled: false }
+
+function gateScreen({ navigation, children }) {
+  return <FocusGate navigation={navigation}>{children}</FocusGate>
+}
+
+const Screens = () => {
+  const { t } = useTranslation()
+  const theme = useTheme()
+  const animation = useReducedMotion() ? 'none' : undefined
+
+  return (
+    <NavigationContainer
+      theme={theme.navigation}
+      documentTitle={{ formatter: () => t('scanner.title') }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
+        screenLayout={gateScreen}
+      >
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="SingleBox" component={SingleBoxScreen} />
+        <Stack.Screen name="Watch" component={WatchScreen} />
+        <Stack.Screen name="BoxSettings" component={BoxSettingsScreen} />
+        <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Recording" component={RecordingDetailScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+const RunningApp = () => {
+  const dispatch = useDispatch()
+
+  useEffect(() => {
+    SplashScreen.hide()
+    dispatch(openLibrary())
+    return dispatch(startListening())
+  }, [dispatch])
+
+  return (
+    <>
+      <ErrorBoundary>
+        <Portal.Host>
+          <Screens />
+        </Portal.Host>
+      </ErrorBoundary>
+      <Toasts />
+    </>
+  )
+}
+
+/** `core` comes from `createAppCore`, to which an entry hands the device's adapters. */
+const App = ({ core: { store, persistor, services } }) => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider>
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <PersistGate persistor={persistor}>
+            <Appearance>
+              <RunningApp />
+            </Appearance>
+          </PersistGate>
+        </StoreProvider>
+      </ServicesContext>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+)
+
+export default App

@@ -1,0 +1,110 @@
+import { useRef, useState } from 'react'
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { usePreventRemove } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Portal } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import { MAX_LABEL_LENGTH, MAX_WATCHED } from '../../boxes'
+import { ActionButton, AppBar, ConfirmDialog, NameField, Screen, SwitchRow } from '../../components'
+import { useBoxName, useRouteBox } from '../../hooks'
+import { profileForgotten, selectProfile, selectWatchedIds } from '../../redux'
+import { GUTTER, readableColumn } from '../../theme'
+import ColourPicker from './ColourPicker'
+import Preview from './Preview'
+import useProfileForm from './useProfileForm'
+
+const BoxSettingsScreen = ({ navigation }) => {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const boxId = useRouteBox()
+  const name = useBoxName(boxId)
+  const hasProfile = useSelector((state) => Boolean(selectProfile(state, boxId)))
+  const othersWatched = useSelector(selectWatchedIds).filter((id) => id !== boxId).length
+  const { values, problem, isDuplicate, isDirty, edit, save } = useProfileForm(boxId)
+  const [dialog, setDialog] = useState(null)
+  const isDone = useRef(false)
+
+  usePreventRemove(isDirty, ({ data }) =>
+    isDone.current ? navigation.dispatch(data.action) : setDialog('discard'),
+  )
+
+  function leaveAfter(step) {
+    step?.()
+    isDone.current = true
+    navigation.goBack()
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.aboveKeyboard}>
+      <Screen appBar={<AppBar title={t('boxSettings.title')} onBack={navigation.goBack} />}>
+        <ScrollView contentContainerStyle={styles.form} keyboardShouldPersistTaps="handled">
+          <View style={styles.group}>
+            <Preview boxId={boxId} label={values.label} colour={values.colour} />
+            <NameField
+              label={t('boxSettings.label')}
+              value={values.label}
+              onChangeText={(label) => edit({ label })}
+              maxLength={MAX_LABEL_LENGTH}
+              problem={problem}
+              warning={isDuplicate ? t('boxSettings.duplicate') : null}
+            />
+            <ColourPicker chosen={values.colour} onChoose={(colour) => edit({ colour })} />
+          </View>
+          <SwitchRow
+            title={t('boxSettings.watch')}
+            description={t('boxSettings.places', {
+              used: othersWatched + Number(values.watched),
+              max: MAX_WATCHED,
+            })}
+            isOn={values.watched}
+            onChange={(watched) => edit({ watched })}
+          />
+          <View style={styles.group}>
+            <ActionButton
+              mode="contained"
+              label={t('common.save')}
+              disabled={Boolean(problem)}
+              onPress={() => leaveAfter(save)}
+            />
+            {hasProfile && (
+              <ActionButton
+                isDestructive
+                label={t('boxSettings.forget')}
+                onPress={() => setDialog('forget')}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </Screen>
+
+      <Portal>
+        {dialog === 'forget' && (
+          <ConfirmDialog
+            title={t('boxSettings.forgetQuestion', { name })}
+            help={t('boxSettings.forgetHelp')}
+            confirmLabel={t('boxSettings.forgetConfirm')}
+            onConfirm={() => leaveAfter(() => dispatch(profileForgotten(boxId)))}
+            onClose={() => setDialog(null)}
+          />
+        )}
+        {dialog === 'discard' && (
+          <ConfirmDialog
+            title={t('boxSettings.discardQuestion')}
+            help={t('boxSettings.discardHelp')}
+            confirmLabel={t('boxSettings.discard')}
+            onConfirm={leaveAfter}
+            onClose={() => setDialog(null)}
+          />
+        )}
+      </Portal>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  aboveKeyboard: { flex: 1 },
+  form: { ...readableColumn, maxWidth: 520 },
+  group: { gap: 12, padding: GUTTER },
+})
+
+export default BoxSettingsScreen

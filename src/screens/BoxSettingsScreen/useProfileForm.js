@@ -1,0 +1,56 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
+import { MAX_LABEL_LENGTH, stripNumberOf } from '../../boxes'
+import { boxName } from '../../i18n'
+import {
+  checkRoomToWatch,
+  saveProfile,
+  selectBoxColour,
+  selectColourOnWatch,
+  selectIsWatched,
+  selectListedIds,
+  selectProfiles,
+} from '../../redux'
+import { fold, nameProblem, tidy } from '../../text'
+
+/** A box's profile as it is being edited. Only the fields that the user touched are held here. */
+export default function useProfileForm(boxId) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const profiles = useSelector(selectProfiles)
+  const listedIds = useSelector(selectListedIds)
+  const colourOnWatch = useSelector((state) => selectColourOnWatch(state, boxId))
+  const [edits, setEdits] = useState({})
+
+  const ownName = stripNumberOf(boxId) === null ? '' : boxName(t, boxId)
+  const saved = {
+    label: profiles[boxId]?.stripLabel ?? ownName,
+    colour: useSelector((state) => selectBoxColour(state, boxId)),
+    watched: useSelector((state) => selectIsWatched(state, boxId)),
+  }
+  const isNewlyWatched = edits.watched && !saved.watched
+  const values = { ...saved, ...(isNewlyWatched && { colour: colourOnWatch }), ...edits }
+  const isRelabelled = values.label !== saved.label
+
+  const isDuplicate = [...listedIds, ...Object.keys(profiles)].some(
+    (id) => id !== boxId && fold(boxName(t, id, profiles[id]?.stripLabel)) === fold(values.label),
+  )
+
+  return {
+    values,
+    isDuplicate,
+    isDirty: !shallowEqual(values, saved),
+    problem: isRelabelled ? nameProblem(values.label, MAX_LABEL_LENGTH) : null,
+
+    edit(changes) {
+      if (changes.watched && !dispatch(checkRoomToWatch(boxId))) return
+      setEdits((earlier) => ({ ...earlier, ...changes }))
+    },
+
+    save() {
+      const { label, ...rest } = values
+      dispatch(saveProfile(boxId, isRelabelled ? { ...rest, stripLabel: tidy(label) } : rest))
+    },
+  }
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Portal } from 'react-native-paper'
+import { useDispatch } from 'react-redux'
+import { OverflowMenu } from '../../components'
+import { editRecording, shareSubtitles, shareVideo } from '../../redux'
+import DeleteDialog from './dialogs/DeleteDialog'
+import RenameDialog from './dialogs/RenameDialog'
+
+const DIALOGS = { rename: RenameDialog, delete: DeleteDialog }
+
+const RecordingMenus = ({ recording, onAdjustSync }) => {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const [dialog, setDialog] = useState(null)
+  const Dialog = DIALOGS[dialog]
+  const { id, boxId, swapped } = recording
+
+  const shareItems = [
+    {
+      icon: 'movie-outline',
+      title: t('player.shareVideo'),
+      description: boxId && t('player.shareVideoHelp'),
+      onPress: () => dispatch(shareVideo(recording)),
+    },
+    recording.finalLeft !== null && {
+      icon: 'subtitles-outline',
+      title: t('player.shareSubtitles'),
+      description: t('player.shareSubtitlesHelp'),
+      onPress: () => dispatch(shareSubtitles(recording)),
+    },
+  ]
+  const editItems = [
+    { icon: 'pencil-outline', title: t('player.rename'), onPress: () => setDialog('rename') },
+    boxId && {
+      icon: 'swap-horizontal',
+      title: t('recorder.swap'),
+      onPress: () => dispatch(editRecording(id, { swapped: !swapped })),
+    },
+    boxId && {
+      icon: 'timer-sync-outline',
+      title: t('player.sync'),
+      onPress: onAdjustSync,
+    },
+    { icon: 'delete-outline', title: t('common.delete'), onPress: () => setDialog('delete') },
+  ]
+
+  return (
+    <>
+      <OverflowMenu icon="share-variant" label={t('player.share')} items={shareItems} />
+      <OverflowMenu items={editItems} />
+      <Portal>{Dialog && <Dialog recording={recording} onClose={() => setDialog(null)} />}</Portal>
+    </>
+  )
+}
+
+export default RecordingMenus

@@ -1,0 +1,88 @@
+import { memo } from 'react'
+import { View } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import { ColourDot, IconAction, PresenceFade, SignalBars } from '../../components'
+import { useBoxName, useBoxSummary } from '../../hooks'
+import { selectIsWatched, unwatchBox, watchBox } from '../../redux'
+import { dividedRow, GUTTER, row, themedStyles } from '../../theme'
+import RowScore from './RowScore'
+
+const WatchToggle = ({ boxId }) => {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const dispatch = useDispatch()
+  const name = useBoxName(boxId)
+  const isWatched = useSelector((state) => selectIsWatched(state, boxId))
+
+  return (
+    <IconAction
+      icon={isWatched ? 'eye' : 'eye-plus-outline'}
+      label={t(isWatched ? 'scanner.unwatchBox' : 'scanner.watchBox', { name })}
+      color={isWatched ? colors.primary : colors.onSurfaceVariant}
+      onPress={() => dispatch(isWatched ? unwatchBox(boxId) : watchBox(boxId))}
+    />
+  )
+}
+
+const Summary = ({ boxId }) => {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const { name, weapon, status, sentence } = useBoxSummary(boxId)
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={sentence}
+      style={styles.button}
+      onPress={() => navigation.navigate('SingleBox', { boxId })}
+      onLongPress={() => dispatch(watchBox(boxId))}
+    >
+      <View style={styles.summary}>
+        <ColourDot boxId={boxId} />
+        <View style={styles.names}>
+          <Text variant="titleMedium">{name}</Text>
+          <Text variant="bodySmall" style={styles.detail}>
+            {[boxId, weapon].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <RowScore boxId={boxId} status={status} />
+        <SignalBars boxId={boxId} color={colors.onSurface} />
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const BoxRow = ({ boxId }) => {
+  const styles = useStyles()
+  return (
+    <View style={styles.ground}>
+      <PresenceFade testID="box-row" boxId={boxId} style={styles.row}>
+        <Summary boxId={boxId} />
+        <WatchToggle boxId={boxId} />
+      </PresenceFade>
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: dividedRow(colors),
+  row,
+  button: { flex: 1 },
+  summary: {
+    ...row,
+    gap: 8,
+    minHeight: 72,
+    paddingVertical: 8,
+    paddingLeft: GUTTER,
+    paddingRight: 2,
+  },
+  names: { flex: 1 },
+  detail: { color: colors.onSurfaceVariant },
+}))
+
+export default memo(BoxRow)

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { ActionButton, EmptyState } from '../../components'
+import { useServices } from '../../hooks'
+import { selectObstacle } from '../../redux'
+
+// The system may refuse to ask a second time, so its settings are offered beside the retry.
+const PermissionExplanation = () => {
+  const { t } = useTranslation()
+  const { scanner } = useServices()
+  const obstacle = useSelector(selectObstacle)
+
+  return (
+    <EmptyState
+      icon="bluetooth-settings"
+      title={t('scanner.permissionTitle')}
+      help={t(`radio.${obstacle}`)}
+    >
+      <ActionButton mode="contained" label={t('common.retry')} onPress={scanner.retry} />
+      <ActionButton label={t('common.openSettings')} onPress={scanner.openSettings} />
+    </EmptyState>
+  )
+}
+
+export default PermissionExplanation

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
+import { EVERY_BOX } from '../../boxes'
+import { AppBar, RadioBanner, Screen } from '../../components'
+import { useLiveBoxes } from '../../hooks'
+import { selectBluetoothState } from '../../redux'
+import BoxList from './BoxList'
+import PermissionExplanation from './PermissionExplanation'
+import ScannerHints from './ScannerHints'
+
+const ScannerScreen = ({ navigation }) => {
+  const { t } = useTranslation()
+  const isDenied = useSelector(selectBluetoothState) === 'denied'
+  useLiveBoxes(EVERY_BOX)
+
+  const actions = [
+    { icon: 'filmstrip', label: t('library.title'), onPress: () => navigation.navigate('Library') },
+    { icon: 'cog', label: t('settings.title'), onPress: () => navigation.navigate('Settings') },
+  ]
+
+  return (
+    <Screen appBar={<AppBar title={t('scanner.title')} actions={actions} />}>
+      {isDenied ? (
+        <PermissionExplanation />
+      ) : (
+        <>
+          <RadioBanner />
+          <BoxList />
+          <ScannerHints />
+        </>
+      )}
+    </Screen>
+  )
+}
+
+export default ScannerScreen

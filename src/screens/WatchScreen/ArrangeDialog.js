@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native'
+import { useTranslation } from 'react-i18next'
+import { Text } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import { AppDialog, ColourDot, IconAction } from '../../components'
+import { useBoxName } from '../../hooks'
+import { moveWatchedBox, selectWatchedIds, unwatchBox } from '../../redux'
+import { GUTTER, row } from '../../theme'
+
+const ArrangeRow = ({ boxId, isFirst, isLast }) => {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const name = useBoxName(boxId)
+
+  return (
+    <View style={styles.row}>
+      <ColourDot boxId={boxId} />
+      <Text variant="bodyLarge" style={styles.name}>
+        {name}
+      </Text>
+      <IconAction
+        icon="arrow-up"
+        label={t('watch.moveEarlier', { name })}
+        disabled={isFirst}
+        onPress={() => dispatch(moveWatchedBox(boxId, -1))}
+      />
+      <IconAction
+        icon="arrow-down"
+        label={t('watch.moveLater', { name })}
+        disabled={isLast}
+        onPress={() => dispatch(moveWatchedBox(boxId, 1))}
+      />
+      <IconAction
+        icon="close"
+        label={t('common.removeNamed', { name })}
+        onPress={() => dispatch(unwatchBox(boxId))}
+      />
+    </View>
+  )
+}
+
+/** Does with buttons what dragging does. */
+const ArrangeDialog = ({ onClose }) => {
+  const { t } = useTranslation()
+  const boxIds = useSelector(selectWatchedIds)
+  return (
+    <AppDialog title={t('watch.arrange')} closeLabel={t('common.done')} onClose={onClose}>
+      {boxIds.map((boxId, index) => (
+        <ArrangeRow
+          key={boxId}
+          boxId={boxId}
+          isFirst={index === 0}
+          isLast={index === boxIds.length - 1}
+        />
+      ))}
+    </AppDialog>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { ...row, paddingLeft: GUTTER },
+  name: { flex: 1, marginLeft: 10 },
+})
+
+export default ArrangeDialog

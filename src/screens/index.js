@@ -1,0 +1,8 @@
+export { default as BoxSettingsScreen } from './BoxSettingsScreen/BoxSettingsScreen'
+export { default as LibraryScreen } from './LibraryScreen/LibraryScreen'
+export { default as RecorderScreen } from './RecorderScreen/RecorderScreen'
+export { default as RecordingDetailScreen } from './RecordingDetailScreen/RecordingDetailScreen'
+export { default as ScannerScreen } from './ScannerScreen/ScannerScreen'
+export { default as SettingsScreen } from './SettingsScreen/SettingsScreen'
+export { default as SingleBoxScreen } from './SingleBoxScreen'
+export { default as WatchScreen } from './WatchScreen/WatchScreen'
