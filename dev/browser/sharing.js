@@ -1,0 +1,10 @@
+async function download(href, name) {
+  Object.assign(document.createElement('a'), { href, download: name }).click()
+}
+
+/** Stands in for src/device/sharing.js: what a phone would share, the browser downloads. */
+export const sharing = {
+  shareFile: download,
+  shareText: (text, name) => download(URL.createObjectURL(new Blob([text])), name),
+  removeOldCopies: async () => {},
+}

@@ -1,0 +1,39 @@
+function nextEvent(video, name) {
+  return new Promise((resolve, reject) => {
+    video.addEventListener(name, () => resolve(video), { once: true })
+    video.addEventListener('error', () => reject(video.error), { once: true })
+  })
+}
+
+function load(uri) {
+  const video = Object.assign(document.createElement('video'), { src: uri, muted: true })
+  return nextEvent(video, 'loadeddata')
+}
+
+export function jpegOf(canvas) {
+  return new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', 0.7))
+}
+
+/** Stands in for src/device/videos.js. */
+export function createVideos(disk) {
+  return {
+    durationOf: (uri) =>
+      load(uri).then(
+        ({ duration }) => Math.round(duration * 1000),
+        () => 0,
+      ),
+
+    async thumbnailOf(videoUri, atMs) {
+      const video = await load(videoUri)
+      video.currentTime = atMs / 1000
+      await nextEvent(video, 'seeked')
+
+      const size = { width: video.videoWidth, height: video.videoHeight }
+      const canvas = Object.assign(document.createElement('canvas'), size)
+      canvas.getContext('2d').drawImage(video, 0, 0)
+      const uri = 'cache/thumbnail.jpg'
+      await disk.write(uri, await jpegOf(canvas))
+      return { uri, ...size }
+    },
+  }
+}
