@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../time'
+import { totalScore } from './bout'
 import { compareBoxIds } from './boxId'
 import { LOST_AFTER_MS } from './presence'
 
@@ -64,8 +65,10 @@ export function judgeSender(sender, boxes, at) {
     if (!best) return newcomer
     return hasGoneQuiet(best, sender, at) ? best : null
   }
-  // Idle boxes all look alike, so without a name only a clear winner counts.
+  // Without a name only a clear winner counts. Even that waits for the name, unless it is the very
+  // same bout and has a score: at 0–0, and a point apart, too many strips look alike.
   const standsOut = best && (!runnerUp || runnerUp.distance - best.distance >= SAME_BOUT / 2)
-  if (standsOut && hasGoneQuiet(best, sender, at)) return best
-  return at - sender.first.at >= NAME_WAIT_MS ? newcomer : null
+  const match = standsOut && hasGoneQuiet(best, sender, at) ? best : null
+  if (at - sender.first.at >= NAME_WAIT_MS) return match ?? newcomer
+  return match?.distance < SAME_BOUT && totalScore(sender.first.reading) > 0 ? match : null
 }

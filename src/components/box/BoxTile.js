@@ -12,7 +12,12 @@ const BORDER = 2
 function measureTile({ width, height }) {
   const headerHeight = Math.min(Math.max(Math.min(width * 0.1, height * 0.17), 22), 44)
   const inset = 2 * (BORDER + Math.min(Math.min(width, height) * 0.028, 12))
-  return { headerHeight, board: { width: width - inset, height: height - headerHeight - inset } }
+  // The grid also weighs tiles that are too small to hold anything.
+  const board = {
+    width: Math.max(width - inset, 1),
+    height: Math.max(height - headerHeight - inset, 1),
+  }
+  return { headerHeight, board }
 }
 
 /** The font size of the scores in a tile of this size. */

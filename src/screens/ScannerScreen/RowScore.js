@@ -18,7 +18,12 @@ function useBoutValue(boxId, read) {
 const SmallLamp = ({ boxId, side }) => {
   const styles = useStyles()
   const light = useBoutValue(boxId, (bout) => lightOf(bout, side))
-  return <View style={[styles.lamp, light && styles[light === 'onTarget' ? side : 'white']]} />
+  return (
+    <View
+      testID="small-lamp"
+      style={[styles.lamp, light && styles[light === 'onTarget' ? side : 'white']]}
+    />
+  )
 }
 
 const LiveScore = ({ boxId }) => useBoutValue(boxId, formatScore)
