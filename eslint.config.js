@@ -58,7 +58,7 @@ module.exports = defineConfig([
     files: ['src/boxes/**', 'src/recordings/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [ownBarrel, framework] }] },
   },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['test/**', 'bench/sync.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.config.js', '{test,e2e,bench,scripts,plugins}/**'],
     languageOptions: { globals: globals.node },

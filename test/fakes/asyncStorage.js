@@ -1,0 +1,12 @@
+import { phone } from './phone'
+
+export default {
+  async getItem(key) {
+    if (phone.failing.keyValueRead) throw new Error('The read failed')
+    return phone.keyValues.get(key) ?? null
+  },
+  async setItem(key, value) {
+    if (phone.failing.keyValueWrite) throw new Error('The disk is full')
+    phone.keyValues.set(key, value)
+  },
+}

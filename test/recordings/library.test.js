@@ -1,0 +1,185 @@
+import fs from 'node:fs'
+import { searchRecordings } from '../../src/recordings'
+import { prepareDatabase } from '../../src/recordings/storage/database'
+import { MIGRATIONS } from '../../src/recordings/storage/migrations'
+import {
+  deleteRecording,
+  deleteTag,
+  editRecording,
+  selectLibraryStatus,
+  selectListedIds,
+  selectSearchIndex,
+  selectTags,
+  shareSubtitles,
+  shareVideo,
+  tagRecording,
+} from '../../src/redux'
+import { phone } from '../fakes/phone'
+import { installDatabase, openDatabaseAsync, query } from '../fakes/sqlite'
+import { launch, pass } from '../support/launch'
+
+const VERSION_1 = fs.readFileSync(require.resolve('../fixtures/library-v1.sql'), 'utf8')
+
+const tagNames = (app) => selectTags(app.getState()).map(({ name }) => name)
+
+describe('the database', () => {
+  test('of version 1 opens whole', async () => {
+    installDatabase().exec(VERSION_1)
+    const app = await launch()
+    const timeline = await app.timeline()
+    expect(app.recordings()).toMatchObject([
+      { title: 'Final', finalLeft: 15, swapped: true, nudgeMs: -150, tagIds: [1] },
+    ])
+    expect(tagNames(app)).toEqual(['Épée'])
+    expect(timeline.pointStops).toMatchObject([{ tMs: 4000, score: { leftScore: 15 } }])
+    expect(timeline.boutAt(0)).toMatchObject({
+      clockRunning: true,
+      cardsLeft: { red: 0 },
+      lights: { leftOn: false },
+    })
+    expect(timeline.boutAt(9500)).toBeNull()
+  })
+
+  test.each([
+    ['tooNew', () => installDatabase().exec(`${VERSION_1}; PRAGMA user_version = 99`)],
+    ['unreadable', () => installDatabase(installDatabase().run(VERSION_1).export().fill(7, 4096))],
+  ])('that is %s is left untouched, and the repeater works', async (status, install) => {
+    install()
+    const before = phone.database.export()
+    const app = await launch()
+    app.hall.addBox({ strip: 2 })
+    await pass(300)
+    expect(selectLibraryStatus(app.getState())).toBe(status)
+    expect(Buffer.compare(phone.database.export(), before)).toBe(0)
+    expect(selectListedIds(app.getState())).toEqual(['SkF:2'])
+  })
+
+  test('takes its missing migrations in order, each whole or not at all', async () => {
+    installDatabase().exec(VERSION_1)
+    const later = ['CREATE TABLE Second (id)', 'DROP TABLE Second; SELECT * FROM Nowhere']
+    await expect(
+      prepareDatabase(await openDatabaseAsync(), [...MIGRATIONS, ...later]),
+    ).rejects.toThrow('Nowhere')
+    expect(query('PRAGMA user_version')).toEqual([{ user_version: MIGRATIONS.length + 1 }])
+    expect(query('SELECT * FROM Second')).toEqual([])
+  })
+
+  test('keeps a write that overlaps a failing one', async () => {
+    const app = await launch()
+    const { id } = await app.film()
+    phone.failing.sql = /UPDATE/
+    const writes = [editRecording(id, { title: 'Semi' }), tagRecording(id, 'pools')]
+    expect(await Promise.all(writes.map(app.dispatch))).toEqual([false, true])
+    expect(app.toast()).toBe('writeFailed')
+    expect(app.recordings()[0].title).toBe('Semi')
+    expect(tagNames(await launch())).toEqual(['pools'])
+  })
+})
+
+describe('with three recordings', () => {
+  let app
+  let ids
+
+  beforeEach(async () => {
+    app = await launch()
+    ids = []
+    for (const [strip, title, ...tags] of [
+      [1, 'Zoé’s final', 'Épée', 'regionals'],
+      [3, '100% "attack"', 'pool 1', 'regionals'],
+      [3, 'warm_up'],
+    ]) {
+      const { id } = await app.film(`SkF:${strip}`)
+      await app.dispatch(editRecording(id, { title }))
+      for (const tag of tags) await app.dispatch(tagRecording(id, tag))
+      ids.push(id)
+    }
+  })
+
+  function find(query, tagIds = []) {
+    return searchRecordings(selectSearchIndex(app.getState()), { query, tagIds }).map(({ id }) =>
+      ids.indexOf(id),
+    )
+  }
+
+  test.each([
+    ['', [2, 1, 0]],
+    ["  ZOE's   Final ", [0]],
+    ['epee', [0]],
+    ['strip 1', [0]],
+    ['regionals strip 3', [1]],
+    ['%', [1]],
+    ['_', [2]],
+    ['"', [1]],
+    ["' OR 1=1 --", []],
+  ])('a search for %j finds %j', (text, expected) => {
+    expect(find(text)).toEqual(expected)
+  })
+
+  test('several tags narrow together', () => {
+    const [epee, , regionals] = selectTags(app.getState()).map(({ id }) => id)
+    expect(find('', [regionals])).toEqual([1, 0])
+    expect(find('', [regionals, epee])).toEqual([0])
+  })
+
+  test('a tag is the same in any case, accents or spacing', async () => {
+    for (const name of ['épée', ' ÉPÉE ', 'epee', 'e\u0301pe\u0301e'])
+      await app.dispatch(tagRecording(ids[2], name))
+    expect(tagNames(app)).toEqual(['Épée', 'pool 1', 'regionals'])
+    expect(app.recordings()[0].tagIds).toHaveLength(1)
+  })
+
+  test('a deleted tag comes off its recordings', async () => {
+    await app.dispatch(deleteTag(selectTags(app.getState())[2].id))
+    expect(find('regionals')).toEqual([])
+    expect((await launch()).recordings()).toEqual(app.recordings())
+  })
+
+  test.each([
+    ['nothing', {}],
+    ['the files', { delete: true }],
+    ['the rows', { sql: /DELETE/ }],
+  ])('a delete that fails at %s leaves only the tags', async (name, failing) => {
+    phone.failing = failing
+    for (const id of ids) await app.dispatch(deleteRecording(id))
+    expect(app.recordings()).toEqual([])
+    phone.failing = {}
+    app = await launch()
+    expect(app.recordings()).toEqual([])
+    expect(phone.paths()).toEqual([])
+    expect(query('SELECT id FROM TimelineEvent UNION SELECT tagId FROM RecordingTag')).toEqual([])
+    expect(tagNames(app)).toHaveLength(3)
+  })
+})
+
+describe('sharing', () => {
+  test('sends one copy under a readable name, and clears it away later', async () => {
+    const app = await launch()
+    app.hall.addBox({ strip: 4, leftScore: 15, rightScore: 12 })
+    const recording = { ...(await app.film('SkF:4')), title: '../Zoé: final?' }
+    app.dispatch(shareVideo(recording))
+    app.dispatch(shareVideo(recording))
+    await pass(3000)
+    expect(phone.shared).toMatchObject([
+      { name: 'Zoé final 2027-03-06 15-12.mov', mimeType: 'video/quicktime', durationMs: 3800 },
+    ])
+    expect(app.toast()).toBeUndefined()
+
+    jest.setSystemTime(new Date('2027-03-07'))
+    await launch()
+    expect(phone.paths()).toEqual(['documents/recordings/id.jpg', 'documents/recordings/id.mov'])
+  })
+
+  test('writes subtitles that follow the swap and the nudge', async () => {
+    installDatabase().exec(VERSION_1)
+    const app = await launch()
+    app.dispatch(shareSubtitles(app.recordings()[0]))
+    await pass(100)
+    expect(phone.shared[0].name).toMatch(/^Final 2027-01-0\d 12-15\.srt$/)
+    expect(phone.shared[0].text.split('\n\n')).toEqual([
+      '1\n00:00:00,000 --> 00:00:03,850\n12–14',
+      '2\n00:00:03,850 --> 00:00:06,350\n12–14\nRight on target',
+      '3\n00:00:06,350 --> 00:00:09,350\n12–15\nPoint right',
+      '4\n00:00:09,350 --> 00:00:12,000\n12–15\n',
+    ])
+  })
+})
