@@ -2,7 +2,7 @@ const { version } = require('./package.json')
 
 const APP_ID = 'app.pistelight'
 const INDIGO = '#303F9C'
-const NIGHT = '#0D0E12'
+const NIGHT = '#0C0E13'
 
 // Libraries add these by default. Development builds get INTERNET back from withMetroAccess.
 const BLOCKED_ANDROID_PERMISSIONS = [

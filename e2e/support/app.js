@@ -88,6 +88,56 @@ function driveApp(page) {
       await app.button('Add').click()
     },
 
+    /** The tiles' names in reading order, by where they are on the screen. */
+    tileOrder: () =>
+      app.testId('box-tile').evaluateAll((tiles) =>
+        tiles
+          .map((tile) => ({
+            name: tile.innerText.split('\n')[0],
+            ...tile.getBoundingClientRect().toJSON(),
+          }))
+          .sort((a, b) => Math.round(a.y - b.y) || a.x - b.x)
+          .map(({ name }) => name),
+      ),
+
+    storedTouchTimes: () =>
+      page.evaluate(async () => {
+        const { store, services } = window.hall.core
+        const timeline = await services.library.readTimeline(
+          store.getState().library.recordings.ids[0],
+        )
+        return timeline.touchStops.map(({ tMs }) => tMs)
+      }),
+
+    /** Plays, and returns the video's time in ms as each left light comes on in the overlay. */
+    async playAndTimeLights(count) {
+      await app.testId('overlay').evaluate((overlay) => {
+        const lamp = overlay.querySelector('svg').parentElement
+        const note = () =>
+          window.lightTimes.push(document.querySelector('video').currentTime * 1000)
+        window.lightTimes = []
+        new MutationObserver(() => lamp.ariaLabel && note()).observe(lamp, {
+          attributeFilter: ['aria-label'],
+        })
+      })
+      await app.button('Play').click()
+      await page.waitForFunction((wanted) => window.lightTimes.length >= wanted, count, {
+        timeout: 60_000,
+      })
+      return page.evaluate(() => window.lightTimes)
+    },
+
+    isLeftLampLitInPicture: (atMs) =>
+      page.locator('video').evaluate(async (video, ms) => {
+        video.currentTime = ms / 1000
+        await new Promise((resolve) => video.addEventListener('seeked', resolve, { once: true }))
+        const pen = new OffscreenCanvas(video.videoWidth, video.videoHeight).getContext('2d')
+        pen.drawImage(video, 0, 0)
+        // Where dev/browser/scene.js puts that lamp in an upright picture.
+        const [red, green] = pen.getImageData(236, 356, 1, 1).data
+        return red > 200 && green < 120
+      }, atMs),
+
     video: () =>
       page.locator('video').evaluate(({ currentTime, paused, playbackRate, duration }) => ({
         currentTime,
