@@ -2,6 +2,7 @@ import { DateTime } from 'luxon'
 
 export const SECOND = 1000
 export const MINUTE = 60 * SECOND
+export const TENTHS_UNDER_MS = 10 * SECOND
 
 /** Milliseconds on a clock that never jumps, unlike the time of day. */
 export function now() {
@@ -19,7 +20,7 @@ export function formatDuration(ms) {
 
 /** A bout timer: 01:35, or 08.4 under ten seconds. */
 export function formatTimer(ms) {
-  if (ms >= 10 * SECOND) return formatDuration(ms)
+  if (ms >= TENTHS_UNDER_MS) return formatDuration(ms)
   return `${twoDigits(ms / SECOND)}.${Math.floor((ms % SECOND) / 100)}`
 }
 

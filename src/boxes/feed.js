@@ -15,9 +15,12 @@ const HALL_QUIET_AFTER_MS = 10 * SECOND
 // Long enough to know twins apart again after the phone has been in a pocket.
 const FORGOTTEN_AFTER_MS = 15 * MINUTE
 
-// The company ID as base64 spells it, so that a foreign advert is dropped without decoding.
-const COMPANY_PREFIX = /^iA[4-7]/
 const ADVERT_CHARACTERS = (ADVERT_LENGTH / 3) * 4
+
+/** Looks for the company ID as base64 spells it, so a foreign advert is dropped undecoded. */
+function isFromBox(data) {
+  return data && data[0] === 'i' && data[1] === 'A' && data[2] >= '4' && data[2] <= '7'
+}
 
 function decode(data) {
   if (data.length < ADVERT_CHARACTERS) return null
@@ -59,7 +62,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
         const isNews = follower.boxId === boxId && liveBoutOf(tracker.view) !== liveBoutOf(before)
         if (isNews) tell(follower, at)
       }
-      publisher.setView(boxId, tracker.view)
+      publisher.setView(boxId, tracker.view, before)
     })
     trackers.set(boxId, tracker)
     return tracker
@@ -81,7 +84,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
 
   function remove(boxId) {
     if (listed.delete(boxId)) publishList()
-    if (trackers.delete(boxId)) publisher.setView(boxId, null)
+    if (trackers.delete(boxId)) publisher.removeView(boxId)
   }
 
   function forgetUnlessWanted(boxId) {
@@ -115,7 +118,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   }
 
   function hear({ address, name, rssi, data }) {
-    if (!COMPANY_PREFIX.test(data)) return void counters.foreign++
+    if (!isFromBox(data)) return void counters.foreign++
     const last = roster.lastAdvertFrom(address)
     const reading = last?.data === data ? last.reading : decode(data)
     if (!reading) return void counters.bad++
@@ -142,10 +145,12 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     /** Takes a scanner's packets until the returned function is called. */
     listenTo(scanner) {
       const unsubscribe = scanner.onPacket(hear)
+      const stopPublishing = publisher.start()
       const ticker = setInterval(tick, TICK_MS)
       restartQuietWait()
       return () => {
         unsubscribe()
+        stopPublishing()
         clearInterval(ticker)
       }
     },

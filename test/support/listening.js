@@ -1,6 +1,6 @@
 import { encodeAdvert } from '../../dev/hall/encodeAdvert'
 import { createHall } from '../../dev/hall/hall'
-import { createFeed, EVERY_BOX } from '../../src/boxes'
+import { createFeed } from '../../src/boxes'
 
 /** A packet from strip 1 at address A, unless told otherwise. Other fields are the box's state. */
 export function packet({ address = 'A', name = 'SkF:1', rssi = -60, ...state } = {}) {
@@ -16,6 +16,16 @@ export function listen({
 } = {}) {
   const heard = { views: {}, listedIds: [], isQuiet: false, batches: 0, hall }
 
+  let hideListed = null
+
+  // Shows whatever is listed, as the Scanner does.
+  function showListed() {
+    const hideEarlier = hideListed
+    hideListed = heard.feed.show(heard.listedIds)
+    hideEarlier?.()
+  }
+
+  heard.hideAll = () => hideListed()
   heard.feed = createFeed({
     profileOf: (boxId) => profiles[boxId],
     onAddress() {},
@@ -25,12 +35,12 @@ export function listen({
         heard.views[boxId] = view
       }
       Object.assign(heard, facts, { batches: heard.batches + 1 })
+      if (facts?.listedIds) showListed()
     },
   })
   for (const [boxId, { lastAddress }] of Object.entries(profiles)) {
     heard.feed.remember(boxId, lastAddress)
   }
-  heard.hideAll = heard.feed.show([EVERY_BOX])
   heard.feed.listenTo(scanner)
   scanner.start()
 

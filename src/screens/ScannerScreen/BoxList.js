@@ -37,8 +37,8 @@ const BoxList = () => {
         data={listedIds}
         keyExtractor={String}
         renderItem={renderRow}
-        initialNumToRender={16}
-        windowSize={5}
+        initialNumToRender={12}
+        windowSize={2}
         contentContainerStyle={styles.list}
         ListFooterComponent={HallNews}
         ListFooterComponentStyle={styles.news}

@@ -8,46 +8,41 @@ import { formatTimer } from '../../time'
 
 const MAX_TEXT_SCALE = 1.3
 
-function useBoutValue(boxId, read) {
-  return useSelector((state) => {
-    const { bout } = selectBox(state, boxId)
-    return bout && read(bout)
-  })
-}
-
-const SmallLamp = ({ boxId, side }) => {
+const SmallLamp = memo(function SmallLamp({ side, light }) {
   const styles = useStyles()
-  const light = useBoutValue(boxId, (bout) => lightOf(bout, side))
+  const lit = light && styles[light === 'onTarget' ? side : 'white']
+  return <View testID="small-lamp" style={[styles.lamp, lit]} />
+})
+
+const Figures = memo(function Figures({ style, children }) {
   return (
-    <View
-      testID="small-lamp"
-      style={[styles.lamp, light && styles[light === 'onTarget' ? side : 'white']]}
-    />
+    <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={style}>
+      {children}
+    </Text>
   )
-}
-
-const LiveScore = ({ boxId }) => useBoutValue(boxId, formatScore)
-
-const LiveClock = ({ boxId }) => formatTimer(useBoutValue(boxId, (bout) => bout.clockMs))
+})
 
 /** Lamps and score over the clock, which gives its place to the box's `status` if it has one. */
 const RowScore = ({ boxId, status }) => {
   const styles = useStyles()
+  const bout = useSelector((state) => selectBox(state, boxId).bout)
+
+  if (!bout) return null
   return (
     <View>
       <View style={styles.lampsAndScore}>
-        <SmallLamp boxId={boxId} side="left" />
-        <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.score}>
-          <LiveScore boxId={boxId} />
-        </Text>
-        <SmallLamp boxId={boxId} side="right" />
+        <SmallLamp side="left" light={lightOf(bout, 'left')} />
+        <Figures style={styles.score}>{formatScore(bout)}</Figures>
+        <SmallLamp side="right" light={lightOf(bout, 'right')} />
       </View>
-      <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={[styles.clock, status && styles.status]}>
-        {status ?? <LiveClock boxId={boxId} />}
-      </Text>
+      <Figures style={status ? styles.status : styles.clock}>
+        {status ?? formatTimer(bout.clockMs)}
+      </Figures>
     </View>
   )
 }
+
+const secondLine = { ...typefaces.digits, fontSize: 13, textAlign: 'center' }
 
 const useStyles = themedStyles((colors) => ({
   lampsAndScore: {
@@ -70,14 +65,8 @@ const useStyles = themedStyles((colors) => ({
     textAlign: 'center',
     color: colors.onWell,
   },
-  clock: {
-    ...typefaces.digits,
-    ...typefaces.medium,
-    fontSize: 13,
-    textAlign: 'center',
-    color: colors.onSurfaceVariant,
-  },
-  status: { ...typefaces.strong, color: colors.onSurface },
+  clock: { ...secondLine, ...typefaces.medium, color: colors.onSurfaceVariant },
+  status: { ...secondLine, ...typefaces.strong, color: colors.onSurface },
 }))
 
 export default memo(RowScore)

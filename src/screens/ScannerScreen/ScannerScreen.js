@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { EVERY_BOX } from '../../boxes'
 import { AppBar, RadioBanner, Screen } from '../../components'
-import { useLiveBoxes } from '../../hooks'
 import { selectBluetoothState } from '../../redux'
 import BoxList from './BoxList'
 import PermissionExplanation from './PermissionExplanation'
@@ -11,7 +9,6 @@ import ScannerHints from './ScannerHints'
 const ScannerScreen = ({ navigation }) => {
   const { t } = useTranslation()
   const isDenied = useSelector(selectBluetoothState) === 'denied'
-  useLiveBoxes(EVERY_BOX)
 
   const actions = [
     { icon: 'filmstrip', label: t('library.title'), onPress: () => navigation.navigate('Library') },
