@@ -44,7 +44,7 @@ export function createFiles(disk) {
     list: () => disk.pathsIn(RECORDINGS).map((path) => path.slice(RECORDINGS.length)),
     usedBytes: () =>
       disk.pathsIn(RECORDINGS).reduce((sum, path) => sum + disk.read(path).blob.size, 0),
-    freeBytes: () => FREE_BYTES,
+    getFreeBytes: async () => FREE_BYTES,
     listCameraFiles: () =>
       disk.pathsIn(CAMERA_CACHE).map((uri) => ({ uri, modifiedAt: disk.read(uri).modifiedAt })),
     remove: (name) => disk.remove(RECORDINGS + name),

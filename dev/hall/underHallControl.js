@@ -6,7 +6,7 @@ export function underHallControl(hall, device) {
   return {
     ...device,
     scanner: hall.scanner,
-    files: { ...files, freeBytes: () => hall.freeBytes ?? files.freeBytes() },
+    files: { ...files, getFreeBytes: async () => hall.freeBytes ?? files.getFreeBytes() },
     camera: {
       ...camera,
       hasAccess: unlessRefused(camera.hasAccess),

@@ -1,4 +1,6 @@
+import { Platform } from 'react-native'
 import { Directory, File, Paths } from 'expo-file-system'
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 
 // Looked up anew each time, and never stored: iOS moves the documents folder on an update.
 const folder = () => new Directory(Paths.document, 'recordings')
@@ -8,6 +10,13 @@ function filesIn(directory) {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : []
 }
 
+/** Resolves to the free disk space in bytes, or to null if the system does not report it. */
+async function getFreeBytes() {
+  // On iOS, `availableDiskSpace` excludes purgeable space, which can be gigabytes.
+  if (Platform.OS === 'ios') return getFreeDiskStorageAsync().catch(() => null)
+  return Paths.availableDiskSpace
+}
+
 /** The recordings' files, by name. */
 export const files = {
   uriOf: (name) => fileNamed(name).uri,
@@ -15,7 +24,7 @@ export const files = {
   modifiedAt: (name) => fileNamed(name).lastModified,
   list: () => filesIn(folder()).map((file) => file.name),
   usedBytes: () => (folder().exists ? (folder().size ?? 0) : 0),
-  freeBytes: () => Paths.availableDiskSpace,
+  getFreeBytes,
 
   /** What expo-camera has written and nobody has moved yet. */
   listCameraFiles: () =>

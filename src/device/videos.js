@@ -1,33 +1,51 @@
+import { AppState } from 'react-native'
 import { createVideoPlayer } from 'expo-video'
 import { getThumbnailAsync } from 'expo-video-thumbnails'
 import { SECOND } from '../time'
 
 const LOAD_TIMEOUT_MS = 10 * SECOND
+const RETRY_DELAY_MS = 500
+
+async function loadDuration(uri) {
+  const player = createVideoPlayer(uri)
+  let subscriptions = []
+  let timer
+  try {
+    return await new Promise((resolve, reject) => {
+      const timeoutError = new Error(`Loading ${uri} timed out after ${LOAD_TIMEOUT_MS} ms`)
+      timer = setTimeout(() => reject(timeoutError), LOAD_TIMEOUT_MS)
+      subscriptions = [
+        player.addListener('sourceLoad', ({ duration }) => {
+          if (duration > 0) resolve(Math.round(duration * SECOND))
+        }),
+        player.addListener('statusChange', ({ status }) => {
+          if (status === 'readyToPlay') resolve(Math.round(player.duration * SECOND))
+          if (status === 'error') resolve(0)
+        }),
+      ]
+    })
+  } finally {
+    clearTimeout(timer)
+    subscriptions.forEach((subscription) => subscription.remove())
+    player.release()
+  }
+}
+
+/** Waits at least RETRY_DELAY_MS, and for as long as the app is in the background. */
+async function waitBeforeRetry() {
+  do {
+    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
+  } while (AppState.currentState === 'background')
+}
 
 export const videos = {
   /** Resolves to a file's length in ms, or 0 if it cannot be played. Rejects if it cannot tell. */
   async durationOf(uri) {
-    const player = createVideoPlayer(uri)
-    let subscriptions = []
-    let timer
-    try {
-      return await new Promise((resolve, reject) => {
-        timer = setTimeout(() => reject(new Error('The video did not load')), LOAD_TIMEOUT_MS)
-        subscriptions = [
-          player.addListener('sourceLoad', ({ duration }) => {
-            if (duration > 0) resolve(Math.round(duration * SECOND))
-          }),
-          player.addListener('statusChange', ({ status }) => {
-            if (status === 'readyToPlay') resolve(Math.round(player.duration * SECOND))
-            if (status === 'error') resolve(0)
-          }),
-        ]
-      })
-    } finally {
-      clearTimeout(timer)
-      subscriptions.forEach((subscription) => subscription.remove())
-      player.release()
-    }
+    const durationMs = await loadDuration(uri).catch(() => 0)
+    if (durationMs) return durationMs
+    // iOS can fail to load a valid file in the background or just after a phone call.
+    await waitBeforeRetry()
+    return loadDuration(uri)
   },
 
   /** Resolves to `{ uri, width, height }` of a JPEG in the cache. */

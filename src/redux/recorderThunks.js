@@ -13,8 +13,8 @@ import {
 import { toastRaised } from './ToastSlice'
 
 export function measureFreeSpace() {
-  return (dispatch, getState, { recorder }) => {
-    dispatch(freeSpaceMeasured(recorder.freeSpace()))
+  return async (dispatch, getState, { recorder }) => {
+    dispatch(freeSpaceMeasured(await recorder.getFreeSpace()))
   }
 }
 
@@ -27,7 +27,6 @@ function film(camera, aspectRatio) {
     const { recording, problem } = await recorder.record({
       camera,
       details: { boxId, stripLabel, title, swapped, aspectRatio },
-      onFreeSpace: (space) => dispatch(freeSpaceMeasured(space)),
       onSaving: () => dispatch(filmingStopped()),
     })
 
@@ -48,7 +47,6 @@ function film(camera, aspectRatio) {
  */
 export function recordBout(camera, aspectRatio) {
   return (dispatch, getState) => {
-    dispatch(measureFreeSpace())
     const { phase, canStart } = selectRecorder(getState())
     return phase === 'idle' && canStart ? dispatch(film(camera, aspectRatio)) : null
   }

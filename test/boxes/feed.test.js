@@ -136,6 +136,22 @@ describe('work', () => {
     expect(heard.batches).toBe(batches + 2)
   })
 
+  test('a whole-second clock update is deferred to the next batch interval', () => {
+    const listener = listen()
+    listener.during(1100, { clockMs: 11_000, clockRunning: true })
+    listener.hall.advertise(packet({ clockMs: 10_000, clockRunning: true }))
+    expect(listener.views[ID].bout.clockMs).toBe(11_000)
+    listener.during(200)
+    expect(listener.views[ID].bout.clockMs).toBe(10_000)
+  })
+
+  test('a clock update under 10 s is published immediately', () => {
+    const listener = listen()
+    listener.during(1100, { clockMs: 10_000, clockRunning: true })
+    listener.hall.advertise(packet({ clockMs: 9900, clockRunning: true }))
+    expect(listener.views[ID].bout.clockMs).toBe(9900)
+  })
+
   test('a box that no screen shows is not published until one does', () => {
     const heard = listen()
     heard.during(200, {})

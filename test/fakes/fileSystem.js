@@ -83,6 +83,11 @@ export const Paths = {
   },
 }
 
+export async function getFreeDiskStorageAsync() {
+  if (phone.freeBytes === null) throw new Error('Cannot determine free disk capacity')
+  return phone.freeBytes + phone.purgeableBytes
+}
+
 /** Writes as a native library does. Returns the file's URI. */
 export function writeToCache(folder, name, content) {
   const file = new File(Paths.cache, folder, name)

@@ -12,6 +12,7 @@ export const phone = {
       files: new Map(),
       folders: new Set(),
       freeBytes: 8e9,
+      purgeableBytes: 0,
       keyValues: new Map(),
       database: null,
       players: [],

@@ -50,7 +50,8 @@ export function createVideoPlayer(uri) {
 
   setTimeout(() => {
     if (phone.failing.videoLoad) return
-    player.duration = (phone.files.get(uri)?.durationMs ?? 0) / 1000
+    const file = phone.failing.player ? null : phone.files.get(uri)
+    player.duration = (file?.durationMs ?? 0) / 1000
     player.status = player.duration ? 'readyToPlay' : 'error'
     if (player.duration) emit('sourceLoad', { duration: player.duration })
     emit('statusChange', { status: player.status })

@@ -6,7 +6,14 @@ import { newProcess, pass } from './launch'
 export const PORTRAIT = { width: 390, height: 760 }
 export const LANDSCAPE = { width: 760, height: 390 }
 
-export const wait = (ms) => act(() => pass(ms))
+const TIMER_STEP_MS = 100
+
+/** Advances fake timers in steps, so that timers set by one render fire in a later step. */
+export async function wait(ms) {
+  for (let remainingMs = ms; remainingMs > 0; remainingMs -= TIMER_STEP_MS) {
+    await act(() => pass(Math.min(remainingMs, TIMER_STEP_MS)))
+  }
+}
 
 /** There is no layout engine here, so every measured view is told its size. */
 export async function layOut(layout = PORTRAIT) {

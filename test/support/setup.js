@@ -14,6 +14,7 @@ jest.mock('expo-camera', () => require('../fakes/camera'))
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }))
 jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('expo-file-system', () => require('../fakes/fileSystem'))
+jest.mock('expo-file-system/legacy', () => require('../fakes/fileSystem'))
 jest.mock('expo-keep-awake', () => require('../fakes/display'))
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),

@@ -1,4 +1,10 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { Modal, Text } from 'react-native-paper'
 import { GUTTER, themedStyles } from '../../theme'
@@ -8,6 +14,8 @@ import ActionButton from '../controls/ActionButton'
 const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTypedText }) => {
   const { t } = useTranslation()
   const styles = useStyles()
+  // Numeric, because on iOS Paper applies `width` and `maxWidth` to two different views.
+  const width = Math.min(useWindowDimensions().width * 0.92, 440)
 
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -17,7 +25,8 @@ const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTy
           dismissable={!holdsTypedText}
           onDismiss={onClose}
           overlayAccessibilityLabel={t('common.close')}
-          contentContainerStyle={styles.card}
+          style={styles.modal}
+          contentContainerStyle={[styles.card, { width }]}
         >
           <ScrollView role="dialog" aria-label={title} keyboardShouldPersistTaps="handled">
             <View style={styles.heading}>
@@ -44,10 +53,9 @@ const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTy
 
 const useStyles = themedStyles((colors) => ({
   aboveKeyboard: { flex: 1 },
+  modal: { paddingVertical: GUTTER },
   card: {
-    width: '92%',
-    maxWidth: 440,
-    maxHeight: '92%',
+    maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: 24,
     backgroundColor: colors.raised,

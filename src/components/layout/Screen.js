@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { NavigationBar } from 'expo-navigation-bar'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { themedStyles } from '../../theme'
 
@@ -15,7 +16,7 @@ const Screen = ({ appBar, children }) => {
 
   return (
     <View style={[styles.screen, !appBar && styles.stage]}>
-      {appBar}
+      {appBar || <NavigationBar style="light" />}
       <View role="main" style={[styles.body, insets]}>
         {children}
       </View>
@@ -25,7 +26,7 @@ const Screen = ({ appBar, children }) => {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // With no app bar the screen is all picture, and the status bar needs a dark ground.
+  // A screen without `appBar` shows full-screen video, so its background is dark in both themes.
   stage: { backgroundColor: colors.stage },
   body: { flex: 1 },
 }))

@@ -4,27 +4,32 @@ import { completeDraft, erase, findCameraFile, keepVideo } from '../saving'
 import { openJournal } from './journal'
 import { startTake } from './take'
 
-// A camera that ran for this long and ended well has filmed something, whatever a player says.
-const SURELY_FILMED_MS = 3 * SECOND
+// A capture of at least this duration contains frames, even if the player fails to load its file.
+const NON_EMPTY_CAPTURE_MS = 3 * SECOND
 
-async function measure({ files, videos }, { videoUri, stoppedMs }, endedWell) {
-  const reading = videos.durationOf(files.uriOf(videoUri))
-  if (!endedWell || stoppedMs < SURELY_FILMED_MS) return reading
-  return (await reading.catch(() => 0)) || stoppedMs
+/** Resolves to the draft's `{ durationMs, stoppedMs }`, or to null if the video is unplayable. */
+async function measureVideoTiming({ files, videos }, { videoUri, stoppedMs }, hasCameraSucceeded) {
+  const durationMs = await videos.durationOf(files.uriOf(videoUri)).catch(() => 0)
+  if (durationMs) return { durationMs, stoppedMs }
+  if (!hasCameraSucceeded || stoppedMs < NON_EMPTY_CAPTURE_MS) return null
+  // With `stoppedMs` as the fallback duration, their difference is not the camera delay.
+  return { durationMs: stoppedMs, stoppedMs: null }
 }
 
 async function save(library, draft, journal, { uri, isHung }) {
   const cameraUri = uri ?? findCameraFile(library, draft)
   const videoUri = cameraUri && (await keepVideo(library, draft.id, cameraUri))
   const hasWholeTimeline = await journal.flush()
-  const durationMs = videoUri && (await measure(library, { ...draft, videoUri }, Boolean(uri)))
+  const timing =
+    videoUri && (await measureVideoTiming(library, { ...draft, videoUri }, Boolean(uri)))
 
-  if (durationMs) {
-    const recording = await completeDraft(library, { ...draft, videoUri, durationMs })
+  if (timing) {
+    const recording = await completeDraft(library, { ...draft, videoUri, ...timing })
     return { recording, problem: hasWholeTimeline ? null : 'timelineCut' }
   }
-  // A hung camera may yet close its file, so that is left for the next launch to look at.
-  if (videoUri && isHung) return { recording: null, problem: 'deferred' }
+  // The camera may still finalize the file, so recovery retries it at the next launch.
+  const mayContainFrames = isHung || draft.stoppedMs >= NON_EMPTY_CAPTURE_MS
+  if (videoUri && mayContainFrames) return { recording: null, problem: 'deferred' }
   await erase(library, draft.id).catch(() => {})
   return { recording: null, problem: 'nothingFilmed' }
 }
@@ -33,23 +38,22 @@ async function save(library, draft, journal, { uri, isHung }) {
 export function createRecorder({ library, feed }) {
   let stopFilming = null
 
-  const freeSpace = () => judgeFreeSpace(library.files.freeBytes())
+  const getFreeSpace = async () => judgeFreeSpace(await library.files.getFreeBytes())
 
   /**
    * Resolves, once filming has ended and the result is stored, to `{ recording, problem }`.
    * Either can be null. It never rejects.
    */
-  async function record({ camera, details, onFreeSpace, onSaving }) {
+  async function record({ camera, details, onSaving }) {
     const draft = { ...details, id: library.newId(), startedAt: new Date().toISOString() }
     const journal = openJournal({ library, feed }, draft)
     const take = startTake(camera)
     let earlyEnd = null
 
-    const heartbeat = setInterval(() => {
+    const heartbeat = setInterval(async () => {
       journal.flush()
-      const space = freeSpace()
-      onFreeSpace(space)
-      if (!space.canGoOn) stopFilming('storageFull')
+      const { canGoOn } = await getFreeSpace()
+      if (!canGoOn) stopFilming?.('storageFull')
     }, SECOND)
 
     function wrapUp(reason) {
@@ -66,7 +70,11 @@ export function createRecorder({ library, feed }) {
     }
 
     const ending = await take.ended
-    if (stopFilming) wrapUp(freeSpace().canGoOn ? 'interrupted' : 'storageFull')
+    if (stopFilming) {
+      wrapUp('interrupted')
+      const { canGoOn } = await getFreeSpace()
+      if (!canGoOn) earlyEnd = 'storageFull'
+    }
     try {
       const { recording, problem } = await save(library, draft, journal, ending)
       return { recording, problem: problem ?? earlyEnd }
@@ -75,5 +83,5 @@ export function createRecorder({ library, feed }) {
     }
   }
 
-  return { record, freeSpace, stop: (reason = null) => stopFilming?.(reason) }
+  return { record, getFreeSpace, stop: (reason = null) => stopFilming?.(reason) }
 }

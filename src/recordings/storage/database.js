@@ -5,6 +5,8 @@ export class NewerDatabaseError extends Error {}
 async function migrate(db, migrations) {
   const { user_version: version } = await db.getFirstAsync('PRAGMA user_version')
   if (version > migrations.length) throw new NewerDatabaseError()
+  // Timelines are read in full, and 32 KiB pages need an eighth of the default's disk reads.
+  if (version === 0) await db.execAsync('PRAGMA page_size = 32768')
   for (let next = version; next < migrations.length; next++) {
     await db.withTransactionAsync(() =>
       db.execAsync(`${migrations[next]}; PRAGMA user_version = ${next + 1}`),

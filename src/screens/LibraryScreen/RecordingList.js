@@ -14,6 +14,11 @@ function renderRow({ item }) {
   return <RecordingRow recording={item} />
 }
 
+// With index keys, a new search updates the mounted rows instead of remounting them.
+function getIndexKey(recording, index) {
+  return String(index)
+}
+
 const RecordingList = () => {
   const { t } = useTranslation()
   const index = useSelector(selectSearchIndex)
@@ -41,6 +46,7 @@ const RecordingList = () => {
       {found.length > 0 ? (
         <FlatList
           data={found}
+          keyExtractor={getIndexKey}
           renderItem={renderRow}
           initialNumToRender={8}
           windowSize={3}

@@ -4,8 +4,9 @@ import { ThemeProvider } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ActionButton, AppBar, EmptyState, LibraryGate, Measured, Screen } from '../../components'
 import { useAppState, useKeepAwake, useServices } from '../../hooks'
-import { recorderOpened, selectLibraryStatus } from '../../redux'
+import { measureFreeSpace, recorderOpened, selectLibraryStatus } from '../../redux'
 import { themes } from '../../theme'
+import { SECOND } from '../../time'
 import Studio from './Studio'
 
 /** True or false, or null while the system is asking. Checked again on return from its settings. */
@@ -17,6 +18,15 @@ function useCameraAccess() {
   return hasAccess
 }
 
+function useFreeSpacePolling() {
+  const dispatch = useDispatch()
+  useEffect(() => {
+    dispatch(measureFreeSpace())
+    const timer = setInterval(() => dispatch(measureFreeSpace()), SECOND)
+    return () => clearInterval(timer)
+  }, [dispatch])
+}
+
 const RecorderScreen = ({ navigation, route }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -26,6 +36,7 @@ const RecorderScreen = ({ navigation, route }) => {
   const { boxId } = route.params
 
   useKeepAwake()
+  useFreeSpacePolling()
   useLayoutEffect(() => void dispatch(recorderOpened(boxId)), [dispatch, boxId])
 
   if (canSave && hasAccess !== false) {

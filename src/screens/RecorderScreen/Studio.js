@@ -35,6 +35,7 @@ const Studio = ({ size }) => {
         key={cameraKey}
         ref={camera}
         zoom={zoom}
+        onOrientationChange={filming.remountIdleCamera}
         onReady={() => setReport({ cameraKey, state: 'ready' })}
         onError={() => setReport({ cameraKey, state: 'failed' })}
       />

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useAppState, useServices } from '../../hooks'
-import { measureFreeSpace, recordBout, selectRecorder, stopRecording } from '../../redux'
+import { recordBout, selectRecorder, stopRecording } from '../../redux'
 
 /** A take from Start to the screen that follows it, and everything that must end one safely. */
 export default function useFilming(isLandscape) {
@@ -17,13 +17,13 @@ export default function useFilming(isLandscape) {
 
   usePreventRemove(isBusy, ({ data }) => setExitInQuestion(data.action))
   useAppState('background', () => dispatch(stopRecording('interrupted')))
-  useAppState('active', () => dispatch(measureFreeSpace()))
   useEffect(() => (isBusy ? screen.lockOrientation() : undefined), [screen, isBusy])
   useEffect(() => void (exit && navigation.dispatch(exit)), [navigation, exit])
-  useEffect(() => {
-    dispatch(measureFreeSpace())
-    return () => dispatch(stopRecording('interrupted'))
-  }, [dispatch])
+  useEffect(() => () => dispatch(stopRecording('interrupted')), [dispatch])
+
+  function remountCamera() {
+    setTake({ number: take.number + 1, isLandscape: null })
+  }
 
   async function start(camera) {
     const filming = dispatch(recordBout(camera, isLandscape ? 16 / 9 : 9 / 16))
@@ -32,7 +32,7 @@ export default function useFilming(isLandscape) {
     const id = await filming
     const next = confirmedExit.current ?? (id && StackActions.replace('Recording', { id }))
     if (next) setExit(next)
-    else setTake({ number: take.number + 1, isLandscape: null })
+    else remountCamera()
   }
 
   const stop = () => dispatch(stopRecording())
@@ -43,6 +43,9 @@ export default function useFilming(isLandscape) {
     // Android fixes a video's rotation when the camera mounts, so an idle one is replaced after a
     // turn. So is one whose take came to nothing.
     cameraKey: `${take.number} ${take.isLandscape ?? isLandscape}`,
+    remountIdleCamera() {
+      if (!isBusy) remountCamera()
+    },
     isAskingToLeave: isBusy && exitInQuestion !== null,
     stay: () => setExitInQuestion(null),
     stopAndLeave() {

@@ -38,7 +38,7 @@ const BoxList = () => {
         keyExtractor={String}
         renderItem={renderRow}
         initialNumToRender={12}
-        windowSize={2}
+        windowSize={9}
         contentContainerStyle={styles.list}
         ListFooterComponent={HallNews}
         ListFooterComponentStyle={styles.news}
