@@ -8,6 +8,8 @@ export const SCORED_LAST = [null, 'left', 'right', 'both']
 export const MAX_HIT_MS = 999
 
 const MAX_PERIOD = 9
+// Newer firmware sends this period value for a pool bout, which has a single period.
+const POOL_BOUT_PERIOD = 15
 const MAX_SCORE = 99
 const MAX_PASSIVITY_S = 99
 
@@ -17,6 +19,10 @@ function isSet(byte, bit) {
 
 function bits(byte, high, low) {
   return (byte >> low) & ((2 << (high - low)) - 1)
+}
+
+function readPeriod(nibble) {
+  return nibble === POOL_BOUT_PERIOD ? 1 : nibble
 }
 
 function readHit(kind, ms) {
@@ -45,7 +51,7 @@ export function decodeAdvert(bytes) {
 
   const priority = PRIORITIES[bits(byte(1), 7, 6)]
   const weapon = WEAPONS[bits(byte(1), 5, 4)]
-  const period = bits(byte(1), 3, 0)
+  const period = readPeriod(bits(byte(1), 3, 0))
   const leftKind = HIT_KINDS[bits(byte(6), 5, 3)]
   const rightKind = HIT_KINDS[bits(byte(6), 2, 0)]
   const leftScore = bits(byte(10), 6, 0)

@@ -55,6 +55,7 @@ test.each([
     { hitLeft: { kind: 'late' }, lights: { leftOn: false } },
   ],
   ['a hit time over the cap', 7, 0x7f, { hitLeft: { ms: 999 } }],
+  ['a pool bout as period 1', 1, 0b0001_1111, { period: 1, weapon: 'epee' }],
   ['a double', 11, 0x85, { triangle: 'both', rightScore: 5 }],
   ['every card at once', 12, 0x0f, { cardsLeft: { yellow: true, red: 1, pCard: 'red' } }],
 ])('reads %s', (name, index, value, fields) => {
@@ -68,6 +69,7 @@ test.each([
   ['weapon 3', withByte(1, 0b0011_0010)],
   ['period 0', withByte(1, 0b0001_0000)],
   ['period 10', withByte(1, 0b0001_1010)],
+  ['period 14', withByte(1, 0b0001_1110)],
   ['left light 5', withByte(6, 0b101_000)],
   ['right light 7', withByte(6, 0b000_111)],
   ['a score of 100', withByte(11, 100)],
