@@ -5,6 +5,7 @@ import { ADVERT_LENGTH, decodeAdvert } from './advert'
 import { compareBoxIds } from './boxId'
 import { isInRange, UNLISTED_AFTER_MS } from './presence'
 import { createPublisher } from './publisher'
+import { createReferenceCounter } from './referenceCounter'
 import { createRoster } from './roster'
 import { createTracker, UNHEARD_BOX } from './tracker'
 
@@ -40,6 +41,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   const counters = { decoded: 0, bad: 0, foreign: 0, ignored: 0 }
   const trackers = new Map()
   const listed = new Set()
+  const visibleBoxes = createReferenceCounter()
   const followers = new Set()
   const moves = createEmitter()
   const publisher = createPublisher(onChange)
@@ -48,7 +50,16 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   let isQuiet = false
 
   function isFollowed(boxId) {
-    return [...followers].some((follower) => follower.boxId === boxId)
+    return followers.size > 0 && [...followers].some((follower) => follower.boxId === boxId)
+  }
+
+  /** Views are computed only for boxes that a screen or a recording subscribes to. */
+  function hasSubscribers(boxId) {
+    return visibleBoxes.has(boxId) || isFollowed(boxId)
+  }
+
+  function refreshView(boxId) {
+    trackers.get(boxId)?.updateView(now())
   }
 
   function tell({ boxId, listener }, at) {
@@ -105,6 +116,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     }
     const tracker = trackers.get(boxId) ?? addTracker(boxId)
     tracker.hear(advert)
+    if (isNew || hasSubscribers(boxId)) tracker.updateView(advert.at)
     if (isNew) {
       listed.add(boxId)
       publishList()
@@ -133,7 +145,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     const at = now()
     roster.settle(at)
     trackers.forEach((tracker, boxId) => {
-      tracker.tick(at)
+      if (hasSubscribers(boxId)) tracker.updateView(at)
       const silentMs = at - tracker.lastHeardAt
       if (silentMs >= UNLISTED_AFTER_MS && listed.delete(boxId)) publishList()
       if (silentMs >= FORGOTTEN_AFTER_MS) forgetUnlessWanted(boxId)
@@ -158,14 +170,22 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     /** Tells a box's bout now and at every change, ahead of any batching. */
     follow(boxId, listener) {
       const follower = { boxId, listener }
+      refreshView(boxId)
       followers.add(follower)
       tell(follower, now())
       return () => void followers.delete(follower)
     },
 
+    /** Publishes the views of `boxIds` now and on every change. Returns the unsubscribe function. */
+    subscribeToViews(boxIds) {
+      boxIds.forEach(visibleBoxes.increment)
+      boxIds.forEach(refreshView)
+      publisher.flush()
+      return () => boxIds.forEach(visibleBoxes.decrement)
+    },
+
     /** Tells when a box takes another ID: its name came late, or its strip number was changed. */
     onMove: moves.subscribe,
-    show: publisher.show,
     remember: roster.remember,
     addressOf: roster.addressOf,
     restartQuietWait,

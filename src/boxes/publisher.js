@@ -1,104 +1,80 @@
 import isEqual from 'fast-deep-equal'
 import { TENTHS_UNDER_MS } from '../time'
 
-// Divides a second evenly, so that each clock still ticks at a steady pace.
-const UNHURRIED_BEAT_MS = 250
-const TICKING_FIELDS = new Set(['clockMs', 'breakMs', 'priorityMs', 'passivityMs'])
+// A divisor of one second, so that every clock still advances at a constant rate.
+const LOW_PRIORITY_INTERVAL_MS = 250
+const TIMER_FIELDS = new Set(['clockMs', 'breakMs', 'priorityMs', 'passivityMs'])
 
-/** Signal bars, strip tags and the whole seconds of a running clock can wait for the beat. */
-function isUrgent(before, { bout, presence }) {
-  if (presence !== before.presence) return true
-  if (bout === before.bout) return false
+/** False if only the signal bars, the strip tag or a running timer's whole seconds changed. */
+function isHighPriority(previousView, { bout, presence }) {
+  if (presence !== previousView.presence) return true
+  if (bout === previousView.bout) return false
   if (!bout.clockRunning || bout.clockMs < TENTHS_UNDER_MS) return true
-  for (const field in bout) {
-    if (!isEqual(bout[field], before.bout[field]) && !TICKING_FIELDS.has(field)) return true
-  }
-  return false
+  return Object.keys(bout).some(
+    (field) => !TIMER_FIELDS.has(field) && !isEqual(bout[field], previousView.bout[field]),
+  )
 }
 
 /**
- * Passes changes on in batches, at most one a frame. The first urgent change of a frame goes at
- * once, so a light never waits for nothing. Unhurried ones share a beat, and changes to boxes that
- * no screen shows wait until one does.
+ * Batches changes into at most one `publish` call per frame. The first high-priority change of a
+ * frame is published synchronously. Low-priority changes wait up to LOW_PRIORITY_INTERVAL_MS.
  */
 export function createPublisher(publish) {
-  const viewerCounts = new Map()
-  const hiddenViews = new Map()
-  const dueViews = new Map()
-  let dueFacts = null
-  let isResting = false
-  let isOwed = false
+  const pendingViews = new Map()
+  let pendingFacts = null
+  let hasFlushedThisFrame = false
+  let isFlushRequested = false
 
   function flush() {
-    isOwed = false
-    if (!dueFacts && dueViews.size === 0) return
+    isFlushRequested = false
+    if (!pendingFacts && pendingViews.size === 0) return
     const batch = {
-      views: Array.from(dueViews, ([boxId, view]) => ({ boxId, view })),
-      facts: dueFacts,
+      views: Array.from(pendingViews, ([boxId, view]) => ({ boxId, view })),
+      facts: pendingFacts,
     }
-    dueViews.clear()
-    dueFacts = null
+    pendingViews.clear()
+    pendingFacts = null
     publish(batch)
   }
 
-  function wake() {
-    isResting = false
-    if (isOwed) send()
+  function handleAnimationFrame() {
+    hasFlushedThisFrame = false
+    if (isFlushRequested) requestFlush()
   }
 
-  function send() {
-    isOwed = true
-    if (isResting) return
-    isResting = true
-    requestAnimationFrame(wake)
+  function requestFlush() {
+    isFlushRequested = true
+    if (hasFlushedThisFrame) return
+    hasFlushedThisFrame = true
+    requestAnimationFrame(handleAnimationFrame)
     flush()
   }
 
-  function reveal(boxId) {
-    if (hiddenViews.has(boxId)) dueViews.set(boxId, hiddenViews.get(boxId))
-    hiddenViews.delete(boxId)
-  }
-
-  function countViewers(boxIds, change) {
-    for (const boxId of boxIds) {
-      const count = (viewerCounts.get(boxId) ?? 0) + change
-      if (count > 0) viewerCounts.set(boxId, count)
-      else viewerCounts.delete(boxId)
-    }
-  }
-
   return {
-    /** Runs the beat until the returned function is called. */
+    flush,
+
+    /** Starts the low-priority timer, and returns the function that stops it. */
     start() {
-      const beat = setInterval(() => dueViews.size > 0 && send(), UNHURRIED_BEAT_MS)
-      return () => clearInterval(beat)
+      const timer = setInterval(() => {
+        if (pendingViews.size > 0) requestFlush()
+      }, LOW_PRIORITY_INTERVAL_MS)
+      return () => clearInterval(timer)
     },
 
-    setView(boxId, view, before) {
-      if (!viewerCounts.has(boxId)) return void hiddenViews.set(boxId, view)
-      dueViews.set(boxId, view)
-      if (isUrgent(before, view)) send()
+    setView(boxId, view, previousView) {
+      pendingViews.set(boxId, view)
+      if (isHighPriority(previousView, view)) requestFlush()
     },
 
     removeView(boxId) {
-      hiddenViews.delete(boxId)
-      dueViews.set(boxId, null)
-      send()
+      pendingViews.set(boxId, null)
+      requestFlush()
     },
 
-    /** Facts are about the hall as a whole. A list goes out with its boxes, so no row is blank. */
+    /** `facts` holds the state that belongs to no single box: `listedIds` and `isQuiet`. */
     setFacts(facts) {
-      facts.listedIds?.forEach(reveal)
-      dueFacts = { ...dueFacts, ...facts }
-      send()
-    },
-
-    /** Keeps these boxes up to date until the returned function is called. */
-    show(boxIds) {
-      countViewers(boxIds, 1)
-      boxIds.forEach(reveal)
-      flush()
-      return () => countViewers(boxIds, -1)
+      pendingFacts = { ...pendingFacts, ...facts }
+      requestFlush()
     },
   }
 }

@@ -31,11 +31,11 @@ function timedHit(hit, { hideExtraHits }) {
 }
 
 /**
- * Turns one box's adverts and silences into its view: what is drawn, and nothing else.
- * `onChange(before, at)` runs only when the view differs from the one before.
+ * Derives one box's `view` (the rendered state) from its adverts. `hear` only records an advert.
+ * `updateView(at)` recomputes the view, and calls `onChange(previousView, at)` if it differs.
  */
 export function createTracker(onChange) {
-  const tracker = { view: UNHEARD_BOX, reading: null, lastHeardAt: -Infinity, hear, tick }
+  const tracker = { view: UNHEARD_BOX, reading: null, lastHeardAt: -Infinity, hear, updateView }
   const measureSignal = createSignalMeter()
   const monitor = createStripMonitor()
   const heldUntil = {}
@@ -43,6 +43,7 @@ export function createTracker(onChange) {
   let lastChangedSide = null
   let lastChangedAt = -Infinity
   let dueAt = Infinity
+  let isViewStale = false
 
   function drawBout(at) {
     const { reading } = tracker
@@ -112,17 +113,20 @@ export function createTracker(onChange) {
     const before = tracker.reading
     tracker.reading = reading
     tracker.lastHeardAt = at
+    const previousBars = bars
     bars = measureSignal(rssi)
+    if (bars !== previousBars) isViewStale = true
     if (reading !== before) {
       if (before) compare(before, reading, at)
       monitor.hear(before, reading, at)
+      isViewStale = true
     }
-    const { view } = tracker
-    if (reading !== before || bars !== view.bars || !isInRange(view.presence)) redraw(at)
   }
 
-  function tick(at) {
-    if (at >= dueAt || presenceAt(at) !== tracker.view.presence) redraw(at)
+  function updateView(at) {
+    if (!isViewStale && at < dueAt && presenceAt(at) === tracker.view.presence) return
+    isViewStale = false
+    redraw(at)
   }
 
   return tracker

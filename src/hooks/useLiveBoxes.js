@@ -5,5 +5,5 @@ import useServices from './useServices'
 /** Keeps a box, or a stable list of boxes, live in the store while this screen shows. */
 export default function useLiveBoxes(boxIds) {
   const { feed } = useServices()
-  useFocusEffect(useCallback(() => feed.show([boxIds].flat()), [feed, boxIds]))
+  useFocusEffect(useCallback(() => feed.subscribeToViews([boxIds].flat()), [feed, boxIds]))
 }

@@ -158,7 +158,7 @@ describe('work', () => {
     heard.hideAll()
     heard.during(200, { leftScore: 9 })
     expect(heard.views[ID].bout.leftScore).toBe(0)
-    heard.feed.show([ID])
+    heard.feed.subscribeToViews([ID])
     expect(heard.views[ID].bout.leftScore).toBe(9)
   })
 

@@ -21,7 +21,7 @@ export function listen({
   // Shows whatever is listed, as the Scanner does.
   function showListed() {
     const hideEarlier = hideListed
-    hideListed = heard.feed.show(heard.listedIds)
+    hideListed = heard.feed.subscribeToViews(heard.listedIds)
     hideEarlier?.()
   }
 

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components'
 import { selectIsHallQuiet, selectListedIds, selectObstacle, selectWatchedIds } from '../../redux'
 import { GUTTER, readableColumn, themedStyles } from '../../theme'
 import BoxRow from './BoxRow'
+import useLiveViewableRows, { INITIAL_ROW_COUNT } from './useLiveViewableRows'
 
 const HallNews = () => {
   const { t } = useTranslation()
@@ -30,6 +31,7 @@ const BoxList = () => {
   const navigation = useNavigation()
   const listedIds = useSelector(selectListedIds)
   const watchedIds = useSelector(selectWatchedIds)
+  const onViewableItemsChanged = useLiveViewableRows(listedIds)
 
   return (
     <View style={styles.room}>
@@ -37,8 +39,9 @@ const BoxList = () => {
         data={listedIds}
         keyExtractor={String}
         renderItem={renderRow}
-        initialNumToRender={12}
-        windowSize={9}
+        onViewableItemsChanged={onViewableItemsChanged}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={5}
         contentContainerStyle={styles.list}
         ListFooterComponent={HallNews}
         ListFooterComponentStyle={styles.news}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ColourDot, IconAction, PresenceFade, SignalBars } from '../../components'
-import { useBoxName, useBoxSummary, useLiveBoxes } from '../../hooks'
+import { useBoxName, useBoxSummary } from '../../hooks'
 import { selectIsWatched, unwatchBox, watchBox } from '../../redux'
 import { dividedRow, GUTTER, row, themedStyles } from '../../theme'
 import RowScore from './RowScore'
@@ -59,7 +59,6 @@ const Summary = ({ boxId }) => {
 
 const BoxRow = ({ boxId }) => {
   const styles = useStyles()
-  useLiveBoxes(boxId)
   return (
     <View style={styles.ground}>
       <PresenceFade testID="box-row" boxId={boxId} style={styles.row}>
