@@ -1,5 +1,5 @@
 const { defineConfig } = require('@playwright/test')
-const { launchOptions } = require('./scripts/browser')
+const { getLaunchOptions } = require('./scripts/browser')
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -14,7 +14,7 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 15_000,
-    launchOptions: launchOptions(),
+    launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
 })

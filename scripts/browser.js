@@ -16,8 +16,8 @@ function findChromium() {
   return found
 }
 
-function launchOptions() {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] }
+function getLaunchOptions(extraArgs = []) {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...extraArgs] }
 }
 
 /** Serves the export of the dev entry on loopback. Port 0 takes any free one. */
@@ -29,9 +29,9 @@ async function serveExport(port = 0) {
 }
 
 /** Runs `task(newPage)` with the export served and Chromium open, and closes both. */
-async function withBrowser(task) {
+async function withBrowser(task, extraArgs) {
   const { baseURL, close } = await serveExport()
-  const browser = await chromium.launch(launchOptions())
+  const browser = await chromium.launch(getLaunchOptions(extraArgs))
   try {
     return await task((options) => browser.newPage({ baseURL, ...options }))
   } finally {
@@ -40,4 +40,4 @@ async function withBrowser(task) {
   }
 }
 
-module.exports = { launchOptions, serveExport, withBrowser }
+module.exports = { getLaunchOptions, serveExport, withBrowser }
