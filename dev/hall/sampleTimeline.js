@@ -32,6 +32,7 @@ export function sampleTimeline({ weapon = 'foil', target = 15, minutes, seed = 1
     const reading = decodeAdvert(toByteArray(box.packet().data))
     if (minutes) reading.clockMs = 9900 - (at % 9900)
     tracker.hear({ reading, at })
+    tracker.updateView(at)
     rows.push(...writer.take(at))
   }
   return { rows: [...rows, ...writer.take()], durationMs: endMs }
