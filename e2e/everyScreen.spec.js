@@ -62,3 +62,14 @@ for (const [width, height, colorScheme] of [
     })
   })
 }
+
+test('French text is not clipped on the smallest screen', async ({ app, page }) => {
+  test.slow()
+  await page.setViewportSize({ width: 320, height: 568 })
+  await tour(app, async (screen) => {
+    await app.setLanguage('fr')
+    await page.waitForTimeout(300)
+    expect.soft(await findClippedText(page), screen).toEqual([])
+    await app.setLanguage('en')
+  })
+})

@@ -53,6 +53,15 @@ function driveApp(page) {
       page.evaluate((changes) => void Object.assign(window.hall, changes), changes),
     setBluetooth: (setting) => page.evaluate((value) => window.hall.setBluetooth(value), setting),
 
+    /** Changes the language without leaving the current screen. */
+    setLanguage: (language) =>
+      page.evaluate(
+        (payload) => {
+          window.hall.core.store.dispatch({ type: 'settings/settingsChanged', payload })
+        },
+        { language },
+      ),
+
     async watch(...strips) {
       for (const strip of strips) await app.button(`Watch Strip ${strip}`).click()
     },

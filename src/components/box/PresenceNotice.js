@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   compact: { paddingHorizontal: 8, paddingTop: 0, paddingBottom: 3 },
-  detail: { color: colors.onSurfaceVariant },
+  detail: { textAlign: 'center', color: colors.onSurfaceVariant },
 }))
 
 export default PresenceNotice

@@ -4,6 +4,7 @@ import Clock from './Clock'
 import FencerSide, { fencerOf } from './FencerSide'
 import { Housing } from './Lamp'
 import { boardLayout } from './layout'
+import ScoreDivider from './ScoreDivider'
 
 /** Draws a bout into a parent of the given size: for the full view, a tile or an overlay. */
 const Scoreboard = ({ bout, width, height, layOut = boardLayout, swapped = false }) => {
@@ -17,6 +18,7 @@ const Scoreboard = ({ bout, width, height, layOut = boardLayout, swapped = false
   return (
     <>
       {layout.housing && <Housing frame={layout.housing} />}
+      {layout.middle.divider && <ScoreDivider frame={layout.middle.divider} />}
       {SIDES.map((side) => {
         const standsOn = sideInPicture(side, swapped)
         const fencer = fencerOf(bout, side)

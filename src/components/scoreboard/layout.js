@@ -62,7 +62,10 @@ function stacked({ width, height }, gap, hasWhiteLamps) {
 
   return {
     housing,
-    middle: clockRows(frameAt(iconWidth, clockTop, width - 2 * iconWidth, clockHeight)),
+    middle: {
+      divider: frameAt(half + gap / 3, scoreTop + scoreHeight / 8, gap / 3, scoreHeight * 0.75),
+      ...clockRows(frameAt(iconWidth, clockTop, width - 2 * iconWidth, clockHeight)),
+    },
     ...lampsIn(housing, gap, hasWhiteLamps),
     score: frameAt(0, scoreTop, half, scoreHeight),
     ...columns(frameAt(0, scoreTop + scoreHeight, half, marksHeight), { ...CARDS, triangle: 1 }),
