@@ -118,4 +118,4 @@ async function tour(app, visit) {
   await visit('grid-lost')
 }
 
-module.exports = { CROWDED_STRIPS, tour }
+module.exports = { tour }

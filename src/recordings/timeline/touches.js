@@ -34,7 +34,7 @@ export function unmergedTouches(changes) {
 }
 
 /** Touch events, with those closer than a second on the same side merged into one. */
-export function findTouchEvents(changes) {
+function findTouchEvents(changes) {
   const events = []
   const latest = {}
   for (const touch of unmergedTouches(changes)) {
