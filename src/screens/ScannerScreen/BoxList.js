@@ -7,7 +7,7 @@ import { EmptyState } from '../../components'
 import { selectIsHallQuiet, selectListedIds, selectObstacle, selectWatchedIds } from '../../redux'
 import { GUTTER, readableColumn, themedStyles } from '../../theme'
 import BoxRow from './BoxRow'
-import useLiveViewableRows, { INITIAL_ROW_COUNT } from './useLiveViewableRows'
+import useLiveVisibleRows from './useLiveVisibleRows'
 
 const HallNews = () => {
   const { t } = useTranslation()
@@ -31,7 +31,7 @@ const BoxList = () => {
   const navigation = useNavigation()
   const listedIds = useSelector(selectListedIds)
   const watchedIds = useSelector(selectWatchedIds)
-  const onViewableItemsChanged = useLiveViewableRows(listedIds)
+  const { onScroll, onContentSizeChange } = useLiveVisibleRows(listedIds)
 
   return (
     <View style={styles.room}>
@@ -39,8 +39,10 @@ const BoxList = () => {
         data={listedIds}
         keyExtractor={String}
         renderItem={renderRow}
-        onViewableItemsChanged={onViewableItemsChanged}
-        initialNumToRender={INITIAL_ROW_COUNT}
+        onScroll={onScroll}
+        onContentSizeChange={onContentSizeChange}
+        scrollEventThrottle={16}
+        initialNumToRender={12}
         windowSize={5}
         contentContainerStyle={styles.list}
         ListFooterComponent={HallNews}

@@ -10,6 +10,8 @@ import { selectIsWatched, unwatchBox, watchBox } from '../../redux'
 import { dividedRow, GUTTER, row, themedStyles } from '../../theme'
 import RowScore from './RowScore'
 
+export const MIN_ROW_HEIGHT = 72
+
 const WatchToggle = ({ boxId }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -76,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
   summary: {
     ...row,
     gap: 8,
-    minHeight: 72,
+    minHeight: MIN_ROW_HEIGHT,
     paddingVertical: 8,
     paddingLeft: GUTTER,
     paddingRight: 2,
