@@ -4,6 +4,8 @@ import { changedScoreSide, formatScore, isCleared, totalScore } from './bout'
 
 // Fencers who referee themselves short on purpose for up to three seconds.
 const LASTING_MS = 5 * SECOND
+// Short and fault bits flicker in normal fencing, which must not restart a lasting fault's timer.
+const DEBOUNCE_MS = SECOND
 
 /** Unplugged fencers read as faults, so a fault on both sides is an empty strip. */
 function wiringOf(reading) {
@@ -28,25 +30,37 @@ function hasMovedOn(before, after) {
 
 /** Remembers what no single advert can tell about a strip: what has lasted, and what came before. */
 export function createStripMonitor() {
-  let wiring = 'sound'
-  let wiringSince = -Infinity
+  let latestWiring = { kind: 'sound', since: -Infinity }
+  let previousWiring = latestWiring
   let movedAt = -Infinity
   let hasBout = false
   let fencersLeft = false
   let lastScore = null
 
+  function getDebouncedWiring(at) {
+    const isStable = latestWiring.kind === 'sound' || at - latestWiring.since >= DEBOUNCE_MS
+    return isStable ? latestWiring : previousWiring
+  }
+
+  function updateWiring(kind, at) {
+    if (kind === latestWiring.kind) return
+    previousWiring = getDebouncedWiring(at)
+    latestWiring = kind === previousWiring.kind ? previousWiring : { kind, since: at }
+    if (previousWiring.kind === 'empty' && at - previousWiring.since > LASTING_MS)
+      fencersLeft = true
+  }
+
   function hear(before, after, at) {
-    if (wiringOf(after) !== wiring) {
-      if (wiring === 'empty' && at - wiringSince > LASTING_MS) fencersLeft = true
-      wiring = wiringOf(after)
-      wiringSince = at
-    }
+    updateWiring(wiringOf(after), at)
     if (!before || hasMovedOn(before, after)) movedAt = at
 
     const scoreChanged = before && changedScoreSide(before, after)
     if (after.clockRunning || scoreChanged) fencersLeft = false
     if (after.clockRunning || totalScore(after) > 0) {
-      if (!hasBout) wiringSince = at
+      if (!hasBout) {
+        latestWiring.since = at
+        previousWiring = latestWiring
+      }
       hasBout = true
       lastScore = null
     } else if (before && (scoreChanged || after.clockMs > before.clockMs)) {
@@ -57,10 +71,11 @@ export function createStripMonitor() {
 
   function report(at) {
     const idleMinutes = Math.floor((at - movedAt) / MINUTE)
-    const beganInBout = hasBout && !fencersLeft && wiringSince - movedAt < 2 * MINUTE
-    const isTrouble = wiring !== 'sound' && wiring !== 'empty' && at - wiringSince > LASTING_MS
+    const { kind, since } = getDebouncedWiring(at)
+    const beganInBout = hasBout && !fencersLeft && since - movedAt < 2 * MINUTE
+    const isTrouble = kind !== 'sound' && kind !== 'empty' && at - since > LASTING_MS
     return {
-      trouble: beganInBout && isTrouble ? wiring : null,
+      trouble: beganInBout && isTrouble ? kind : null,
       idleMinutes: hasBout && idleMinutes >= 2 ? idleMinutes : null,
       lastScore,
     }
@@ -68,7 +83,11 @@ export function createStripMonitor() {
 
   /** The moments at which the report can change with no new reading. */
   function deadlines(at) {
-    return [wiringSince + LASTING_MS + 1, at + MINUTE - ((at - movedAt) % MINUTE)]
+    return [
+      latestWiring.since + DEBOUNCE_MS,
+      getDebouncedWiring(at).since + LASTING_MS + 1,
+      at + MINUTE - ((at - movedAt) % MINUTE),
+    ]
   }
 
   return { hear, report, deadlines }
