@@ -45,7 +45,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   const followers = new Set()
   const moves = createEmitter()
   const publisher = createPublisher(onChange)
-  const roster = createRoster({ onAdvert: track, onAddress, onMove: move })
+  const roster = createRoster({ isRecording: isFollowed, onAdvert: track, onAddress, onMove: move })
   let quietSince = now()
   let isQuiet = false
 

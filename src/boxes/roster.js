@@ -11,7 +11,7 @@ const ADDRESSES_KEPT_PER_BOX = 4
  * which the last speaks for it. A sender that is not placed yet waits with its adverts held back,
  * and they are delivered in order once it is.
  */
-export function createRoster({ onAdvert, onAddress, onMove }) {
+export function createRoster({ isRecording, onAdvert, onAddress, onMove }) {
   const senders = new Map()
   const boxes = new Map()
   const waiting = new Set()
@@ -70,7 +70,7 @@ export function createRoster({ onAdvert, onAddress, onMove }) {
   }
 
   function judge(sender, at) {
-    return judgeSender(sender, boxes.values(), at)
+    return judgeSender(sender, boxes.values(), { at, isRecording })
   }
 
   function tryToPlace(sender, at) {

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../time'
-import { totalScore } from './bout'
+import { topScore, totalScore } from './bout'
 import { compareBoxIds } from './boxId'
 import { LOST_AFTER_MS } from './presence'
 
@@ -27,7 +27,12 @@ function boutDistance(before, after, elapsedMs) {
   return events + driftMs / (driftMs + MINUTE)
 }
 
-function candidatesFor({ name, first }, boxes) {
+/** True if `reading` neither continues the box's bout nor could follow a reset within `gapMs`. */
+function isUnreachableBout(reading, distance, gapMs) {
+  return distance >= OTHER_BOUT && topScore(reading) > Math.max(gapMs, 0) / FASTEST_POINT_MS
+}
+
+function findCandidates({ name, first }, boxes, isRecording) {
   const candidates = []
   for (const box of boxes) {
     const gapMs = box.last ? first.at - box.last.at : Infinity
@@ -36,6 +41,8 @@ function candidatesFor({ name, first }, boxes) {
     const distance = box.last
       ? boutDistance(box.last.reading, first.reading, Math.max(gapMs, 0))
       : NEVER_HEARD
+    // On screen a wrong match corrects itself, but a recording would store the twin's bout.
+    if (isRecording(box.id) && isUnreachableBout(first.reading, distance, gapMs)) continue
     if (name || distance < NEVER_HEARD) candidates.push({ box, distance, gapMs })
   }
   // A box that was here today is likelier than one remembered from another day.
@@ -58,8 +65,8 @@ function hasGoneQuiet({ box, distance }, sender, at) {
  * Decides what a new address is. Returns `{ box, distance }` for a known box that it continues,
  * the same with no box for a newcomer, or null while it is too early to say.
  */
-export function judgeSender(sender, boxes, at) {
-  const [best, runnerUp] = candidatesFor(sender, boxes)
+export function judgeSender(sender, boxes, { at, isRecording }) {
+  const [best, runnerUp] = findCandidates(sender, boxes, isRecording)
   const newcomer = { box: null, distance: OTHER_WEAPON }
   if (sender.name) {
     if (!best) return newcomer

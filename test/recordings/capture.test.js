@@ -258,6 +258,16 @@ describe('the box', () => {
     await expectTheBout()
   })
 
+  test('is not replaced by a twin that is first heard while it is out of range', async () => {
+    await filmATouch()
+    box.isSilent = true
+    await pass(20_000)
+    app.hall.addBox({ strip: 4, weapon: 'sabre', leftScore: 8, rightScore: 11 })
+    await pass(4000)
+    await app.stop()
+    await expectTheBout()
+  })
+
   test('loses no light in the moment that its address changes', async () => {
     app.start('SkF:4')
     await pass(4000)
