@@ -109,6 +109,8 @@ describe('reading', () => {
     ['an épée double entered one by one', [[3000, { weapon: 'epee' }], [3001, { hitLeft: ON, hitRight: ON }], [5000, score(1, 0)], [7000, score(1, 1)]], ['3001 left onTarget right onTarget 1–1']],
     ['a point taken back', [[3000, { hitLeft: ON }], [5000, score(1, 0)], [8000, score(0, 0)]], []],
     ['a point given to the wrong side', [[3000, { hitLeft: ON, hitRight: ON }], [5000, score(1, 0)], [7000, score(1, 1)], [9000, score(0, 1)]], ['3000 right onTarget 0–1']],
+    ['an off-target light between a light and its point', [[10_000, { hitLeft: ON }], [12_000, DARK], [15_500, { hitRight: OFF }], [16_500, score(1, 0)]], ['10000 left onTarget 1–0']],
+    ['a first point that equals the cleared score', [[3000, { leftScore: 1, clockMs: 0 }], [5000, { leftScore: 0, clockMs: 180_000 }], [9000, { hitLeft: ON }], [11_000, score(1, 0)]], ['3000 left point 1–0', '9000 left onTarget 1–0']],
     ['a clear and its undoing', [[3000, score(1, 0)], [5000, score(2, 0)], [7000, score(0, 0)], [9000, score(2, 0)]], ['3000 left point 1–0', '5000 left point 2–0']],
   ])('point stops for %s', (name, script, expected) => {
     expect(spell(timelineOf([0, {}], ...script).pointStops)).toEqual(expected)
@@ -130,6 +132,11 @@ describe('reading', () => {
   ])('the final score with %s', (name, scores, expected) => {
     const script = scores.split(' ').map((pair, index) => [index * 5000, score(...pair.split('-').map(Number))])
     expect(formatScore(timelineOf(...script).result)).toBe(expected)
+  })
+
+  test('a bout filmed after its last point keeps its score through the clear', () => {
+    const { result } = timelineOf([0, { ...score(12, 11), clockMs: 2000 }], [1000, { clockMs: 1000 }], [2000, { clockMs: 0 }], [9000, score(0, 0)])
+    expect(formatScore(result)).toBe('12–11')
   })
 
   test('a bout won 1–0 on time keeps its score through the clear', () => {

@@ -1,4 +1,4 @@
-import { changedScoreSide, FIELDS, isCleared, SIDES, totalScore } from '../../boxes'
+import { changedScoreSide, FIELDS, isCleared, SIDES, topScore, totalScore } from '../../boxes'
 
 function startsAnotherBout(before, after) {
   // A clear that happened out of range shows only as a score that has collapsed.
@@ -23,25 +23,45 @@ function enter(sheet, { tMs, before, after }) {
   }
 }
 
+function createSheet(result, firstRowIndex) {
+  return { points: [], result, firstRowIndex, hasOnTargetLight: false }
+}
+
+/** True if the change restores the score of the sheet before the last clear. */
+function isClearUndone(sheets, { before, after }) {
+  if (sheets.length < 2 || totalScore(before) > 0) return false
+  const isFirstPoint = topScore(after) === 1 && sheets.at(-1).hasOnTargetLight
+  return !isFirstPoint && !changedScoreSide(sheets.at(-2).result, after)
+}
+
 /**
  * One sheet for each bout that the box showed: the points that stood, and its last state as
  * `result`. A clear starts a new sheet, and undoing the clear goes back to the one before.
  */
 export function keepScoresheets(firstBout, changes) {
-  const sheets = [{ points: [], result: firstBout }]
+  const sheets = [createSheet(firstBout, 0)]
   for (const change of changes) {
     const { before, after } = change
+    if (after.lights.leftOn || after.lights.rightOn) sheets.at(-1).hasOnTargetLight = true
     if (!changedScoreSide(before, after)) continue
-    const cleared = totalScore(before) === 0 && sheets.at(-2)?.result
-    if (cleared && !changedScoreSide(cleared, after)) sheets.pop()
-    else if (startsAnotherBout(before, after)) sheets.push({ points: [], result: after })
+    if (isClearUndone(sheets, change)) sheets.pop()
+    else if (startsAnotherBout(before, after)) sheets.push(createSheet(after, change.rowIndex))
     else enter(sheets.at(-1), change)
   }
   return sheets
 }
 
-/** The result of the bout that was filmed, not of the end or start of a neighbouring one. */
-export function filmedResult(sheets) {
-  return sheets.reduce((best, sheet) => (sheet.points.length >= best.points.length ? sheet : best))
-    .result
+/**
+ * Returns the result of the filmed bout, not of an adjacent one: the sheet with the most points,
+ * then with the most timeline rows (clock ticks and lights), then the latest.
+ */
+export function getFilmedResult(sheets, totalRowCount) {
+  const candidates = sheets.map(({ points, result, firstRowIndex }, index) => {
+    const endRowIndex = sheets[index + 1]?.firstRowIndex ?? totalRowCount
+    return { result, index, pointCount: points.length, rowCount: endRowIndex - firstRowIndex }
+  })
+  candidates.sort(
+    (a, b) => b.pointCount - a.pointCount || b.rowCount - a.rowCount || b.index - a.index,
+  )
+  return candidates[0].result
 }

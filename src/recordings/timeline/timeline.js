@@ -1,5 +1,5 @@
 import { findPointStops } from './points'
-import { filmedResult, keepScoresheets } from './scoresheets'
+import { getFilmedResult, keepScoresheets } from './scoresheets'
 import { unpackState } from './storedState'
 import { findTouchStops } from './touches'
 
@@ -24,7 +24,12 @@ export function openTimeline(storedRows) {
   const changes = []
   heard.forEach((row, index) => {
     if (!row.isTouch || index === 0) return
-    changes.push({ tMs: row.tMs, before: boutOf(heard[index - 1]), after: boutOf(row) })
+    changes.push({
+      tMs: row.tMs,
+      rowIndex: index,
+      before: boutOf(heard[index - 1]),
+      after: boutOf(row),
+    })
   })
   const sheets = keepScoresheets(boutOf(heard[0]), changes)
 
@@ -33,6 +38,6 @@ export function openTimeline(storedRows) {
     boutAt: (ms) => boutOf(rows[Math.max(lastIndexAt(rows, ms), 0)]),
     touchStops: findTouchStops(changes),
     pointStops: findPointStops(sheets, changes),
-    result: filmedResult(sheets),
+    result: getFilmedResult(sheets, heard.length),
   }
 }
