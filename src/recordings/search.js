@@ -12,15 +12,27 @@ export function indexRecordings(recordings, tagsById) {
   }))
 }
 
+// A strip's name is one term, so that "strip 1" matches neither strip 12 nor strip 3 in pool 1.
+const STRIP_NAME_PATTERN = /\b(?:strip|piste) \d+/g
+
+/** Returns a predicate that is true for a folded text that contains every term of `query`. */
+function createTextMatcher(query) {
+  const foldedQuery = fold(query)
+  const stripNames = foldedQuery.match(STRIP_NAME_PATTERN) ?? []
+  const stripPatterns = stripNames.map((name) => new RegExp(`${name}(?!\\d)`))
+  const words = foldedQuery.replace(STRIP_NAME_PATTERN, '').split(' ')
+  return (text) =>
+    words.every((word) => text.includes(word)) &&
+    stripPatterns.every((pattern) => pattern.test(text))
+}
+
 /** The recordings that have every chosen tag and every word of the query. */
 export function searchRecordings(index, { query, tagIds }) {
-  // A number stays with the word before it, so that "strip 1" does not find strip 3 in pool 1.
-  const terms = fold(query).split(/ (?!\d)/)
+  const matchesQuery = createTextMatcher(query)
   return index
     .filter(
       ({ recording, text }) =>
-        tagIds.every((tagId) => recording.tagIds.includes(tagId)) &&
-        terms.every((term) => text.includes(term)),
+        tagIds.every((tagId) => recording.tagIds.includes(tagId)) && matchesQuery(text),
     )
     .map(({ recording }) => recording)
 }

@@ -115,6 +115,15 @@ describe('with three recordings', () => {
     expect(find(text)).toEqual(expected)
   })
 
+  test.each([
+    ['nationals 2027', 'Nationals final 2027', true],
+    ['strip 1', 'Strip 12', false],
+    ['piste 1', 'Piste 1 finale', true],
+  ])('a search for %j matches the title %j: %s', async (query, title, expected) => {
+    await app.dispatch(editRecording(ids[2], { title }))
+    expect(find(query).includes(2)).toBe(expected)
+  })
+
   test('several tags narrow together', () => {
     const [epee, , regionals] = selectTags(app.getState()).map(({ id }) => id)
     expect(find('', [regionals])).toEqual([1, 0])
