@@ -166,3 +166,14 @@ test('a recording with no box is plain video, and can be deleted without its fil
   await app.button('Delete').click()
   await expect(app.text(/^No recordings yet/)).toBeVisible()
 })
+
+test('text typed in a dialog survives a rotation', async ({ app, page }) => {
+  await app.addSamples([{}])
+  await app.button('Library').click()
+  await app.testId('recording-row').click()
+  await app.button('Add tag').click()
+  await app.field('Tag name').fill('semi')
+  await page.setViewportSize({ width: 844, height: 390 })
+  await app.button('Touches and tags').waitFor()
+  await expect(app.field('Tag name')).toHaveValue('semi')
+})

@@ -28,6 +28,7 @@ export default function useFilming(isLandscape) {
   async function start(camera) {
     const filming = dispatch(recordBout(camera, isLandscape ? 16 / 9 : 9 / 16))
     if (!filming) return
+    setExitInQuestion(null)
     setTake({ ...take, isLandscape })
     const id = await filming
     const next = confirmedExit.current ?? (id && StackActions.replace('Recording', { id }))

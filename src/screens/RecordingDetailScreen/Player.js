@@ -1,8 +1,11 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { Portal, Text } from 'react-native-paper'
 import { Screen } from '../../components'
 import { GUTTER, readableColumn, themedStyles } from '../../theme'
+import AddTagDialog from './dialogs/AddTagDialog'
+import DeleteDialog from './dialogs/DeleteDialog'
+import RenameDialog from './dialogs/RenameDialog'
 import { SideRail, TOP_BAND_HEIGHT, TopBand } from './LandscapeControls'
 import RecordingBar from './RecordingBar'
 import RecordingMenus from './RecordingMenus'
@@ -16,21 +19,32 @@ import useReview from './useReview'
 
 const TABLET_WIDTH = 1000
 const MAX_STAGE_SHARE = 0.46
+const DIALOGS = { addTag: AddTagDialog, rename: RenameDialog, delete: DeleteDialog }
 
-// The stage keeps its place in the tree in both orientations, so a turn never reloads the video.
+// Stage and the dialogs have the same tree position in both orientations, so a rotation neither
+// reloads the video nor discards typed text.
 const Player = ({ recording, size }) => {
   const styles = useStyles()
   const review = useReview(recording)
   const [hasSideList, setHasSideList] = useState(Math.max(size.width, size.height) >= TABLET_WIDTH)
   const [isSyncing, setIsSyncing] = useState(false)
+  const [dialogName, setDialogName] = useState(null)
+  const Dialog = DIALOGS[dialogName]
   const isLandscape = size.width > size.height
   const stageHeight = Math.min(size.width / recording.aspectRatio, size.height * MAX_STAGE_SHARE)
 
-  const menus = <RecordingMenus recording={recording} onAdjustSync={() => setIsSyncing(true)} />
+  const menus = (
+    <RecordingMenus
+      recording={recording}
+      onRename={() => setDialogName('rename')}
+      onAdjustSync={() => setIsSyncing(true)}
+      onDelete={() => setDialogName('delete')}
+    />
+  )
   const details = isSyncing ? (
     <SyncPanel recording={recording} onClose={() => setIsSyncing(false)} />
   ) : (
-    <TouchList review={review}>
+    <TouchList review={review} onAddTag={() => setDialogName('addTag')}>
       <SpeedPicker review={review} />
       {isLandscape && (
         <Text role="heading" variant="titleMedium" style={styles.title}>
@@ -69,6 +83,9 @@ const Player = ({ recording, size }) => {
           {details}
         </>
       )}
+      <Portal>
+        {Dialog && <Dialog recording={recording} onClose={() => setDialogName(null)} />}
+      </Portal>
     </Screen>
   )
 }

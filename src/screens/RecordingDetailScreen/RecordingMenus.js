@@ -1,19 +1,11 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Portal } from 'react-native-paper'
 import { useDispatch } from 'react-redux'
 import { OverflowMenu } from '../../components'
 import { editRecording, shareSubtitles, shareVideo } from '../../redux'
-import DeleteDialog from './dialogs/DeleteDialog'
-import RenameDialog from './dialogs/RenameDialog'
 
-const DIALOGS = { rename: RenameDialog, delete: DeleteDialog }
-
-const RecordingMenus = ({ recording, onAdjustSync }) => {
+const RecordingMenus = ({ recording, onRename, onAdjustSync, onDelete }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const [dialog, setDialog] = useState(null)
-  const Dialog = DIALOGS[dialog]
   const { id, boxId, swapped } = recording
 
   const shareItems = [
@@ -31,7 +23,7 @@ const RecordingMenus = ({ recording, onAdjustSync }) => {
     },
   ]
   const editItems = [
-    { icon: 'pencil-outline', title: t('player.rename'), onPress: () => setDialog('rename') },
+    { icon: 'pencil-outline', title: t('player.rename'), onPress: onRename },
     boxId && {
       icon: 'swap-horizontal',
       title: t('recorder.swap'),
@@ -42,14 +34,13 @@ const RecordingMenus = ({ recording, onAdjustSync }) => {
       title: t('player.sync'),
       onPress: onAdjustSync,
     },
-    { icon: 'delete-outline', title: t('common.delete'), onPress: () => setDialog('delete') },
+    { icon: 'delete-outline', title: t('common.delete'), onPress: onDelete },
   ]
 
   return (
     <>
       <OverflowMenu icon="share-variant" label={t('player.share')} items={shareItems} />
       <OverflowMenu items={editItems} />
-      <Portal>{Dialog && <Dialog recording={recording} onClose={() => setDialog(null)} />}</Portal>
     </>
   )
 }

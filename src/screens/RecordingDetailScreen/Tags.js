@@ -1,17 +1,13 @@
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
-import { Portal } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { Chip } from '../../components'
 import { selectTagsById, untagRecording } from '../../redux'
-import AddTagDialog from './dialogs/AddTagDialog'
 
-const Tags = ({ recording }) => {
+const Tags = ({ recording, onAddTag }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const tagsById = useSelector(selectTagsById)
-  const [isAdding, setIsAdding] = useState(false)
 
   return (
     <View style={styles.tags}>
@@ -25,10 +21,7 @@ const Tags = ({ recording }) => {
           onPress={() => dispatch(untagRecording(recording.id, tagId))}
         />
       ))}
-      <Chip icon="plus" text={t('player.addTag')} onPress={() => setIsAdding(true)} />
-      <Portal>
-        {isAdding && <AddTagDialog recording={recording} onClose={() => setIsAdding(false)} />}
-      </Portal>
+      <Chip icon="plus" text={t('player.addTag')} onPress={onAddTag} />
     </View>
   )
 }

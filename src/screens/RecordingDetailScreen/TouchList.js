@@ -38,7 +38,7 @@ const TouchesHeading = ({ isEmpty }) => {
 }
 
 /** The scrolling part of the player: `children`, the tags, then the touches. */
-const TouchList = ({ review, children }) => {
+const TouchList = ({ review, onAddTag, children }) => {
   const styles = useStyles()
   const { recording, timeline, stops, playback } = review
   const currentIndex = usePlayback(review, (state) => currentStopIndex(stops, state))
@@ -46,7 +46,7 @@ const TouchList = ({ review, children }) => {
   const header = (
     <View style={styles.header}>
       {children}
-      <Tags recording={recording} />
+      <Tags recording={recording} onAddTag={onAddTag} />
       {timeline && <TouchesHeading isEmpty={stops.length === 0} />}
     </View>
   )
