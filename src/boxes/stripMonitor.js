@@ -46,8 +46,9 @@ export function createStripMonitor() {
     if (kind === latestWiring.kind) return
     previousWiring = getDebouncedWiring(at)
     latestWiring = kind === previousWiring.kind ? previousWiring : { kind, since: at }
-    if (previousWiring.kind === 'empty' && at - previousWiring.since > LASTING_MS)
+    if (previousWiring.kind === 'empty' && at - previousWiring.since > LASTING_MS) {
       fencersLeft = true
+    }
   }
 
   function hear(before, after, at) {

@@ -115,7 +115,7 @@ export function createTracker(onChange) {
     tracker.lastHeardAt = at
     const previousBars = bars
     bars = measureSignal(rssi)
-    if (bars !== previousBars) isViewStale = true
+    if (bars !== previousBars || !isInRange(tracker.view.presence)) isViewStale = true
     if (reading !== before) {
       if (before) compare(before, reading, at)
       monitor.hear(before, reading, at)

@@ -162,6 +162,18 @@ describe('work', () => {
     expect(heard.views[ID].bout.leftScore).toBe(9)
   })
 
+  test('a box heard without subscribers has its latest silence time when subscribed to', () => {
+    const listener = listen()
+    listener.during(100, {})
+    listener.during(4000)
+    listener.hideAll()
+    const lastAdvertAt = performance.now()
+    listener.during(100, {})
+    listener.during(4000)
+    listener.feed.subscribeToViews([ID])
+    expect(listener.views[ID]).toMatchObject({ presence: 'fading', silentSince: lastAdvertAt })
+  })
+
   test('past 200 boxes more are ignored and counted, but a watched one gets in', () => {
     const heard = listen({ profiles: { 'SkF:249': { watched: true } } })
     const boxes = Array.from({ length: 250 }, (_, n) => ({ address: `A${n}`, name: `SkF:${n}` }))
