@@ -18,6 +18,8 @@ function driveApp(page) {
     async open(query = 'hall=empty&panel=off') {
       await page.goto(`/?${query}`)
       await page.getByRole('heading', { name: 'Pistelight' }).waitFor()
+      // A reload while expo-sqlite creates its browser file pool corrupts that pool.
+      await page.waitForFunction(() => window.hall.core.store.getState().library.status === 'ready')
     },
 
     /** Lets pending writes land, as they would long before a person could restart an app. */
