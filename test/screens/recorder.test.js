@@ -50,6 +50,15 @@ test('on Android, a 180° rotation remounts an idle camera', async () => {
   expect(phone.camera.view === initialView).toBe(false)
 })
 
+test('on Android, less than 200 MB of free space disables Start', async () => {
+  const platformMock = jest.replaceProperty(Platform, 'OS', 'android')
+  phone.freeBytes = 199e6
+  await openRecorder()
+  platformMock.restore()
+  expect(screen.getByText(/^Less than 200 MB/)).toBeOnTheScreen()
+  expect(button('Start recording')).toBeDisabled()
+})
+
 test('on iOS, purgeable space counts as free space', async () => {
   Object.assign(phone, { freeBytes: 100e6, purgeableBytes: 5e9 })
   await openRecorder()
