@@ -1,4 +1,4 @@
-const { test, expect, opacityOf } = require('./support/test')
+const { test, expect, getOpacity } = require('./support/test')
 
 const LONG_PRESS = { delay: 800 }
 
@@ -72,7 +72,7 @@ test('Edge of range', async ({ app, page }) => {
     [4800, 0.216],
   ]) {
     await page.clock.runFor(ms)
-    expect(await opacityOf(tile)).toBeCloseTo(opacity, 1)
+    expect(await getOpacity(tile)).toBeCloseTo(opacity, 1)
     await expect(tile).not.toContainText('Lost')
   }
   await page.clock.runFor(400)

@@ -2,13 +2,13 @@
 const PLAIN = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' }
 
 /** Typed text without stray spaces. */
-export function tidy(text) {
+export function normalizeText(text) {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim()
 }
 
 /** The form in which texts are compared: no case, accents, curly quotes or stray spaces. */
-export function fold(text) {
-  return tidy(text)
+export function foldText(text) {
+  return normalizeText(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
@@ -18,11 +18,11 @@ export function fold(text) {
 }
 
 export function countCharacters(text) {
-  return [...tidy(text)].length
+  return [...normalizeText(text)].length
 }
 
 /** Why a name cannot be used: 'empty', 'tooLong' or null. */
-export function nameProblem(text, maxLength) {
+export function validateName(text, maxLength) {
   const length = countCharacters(text)
   if (length === 0) return 'empty'
   return length > maxLength ? 'tooLong' : null

@@ -4,24 +4,19 @@ export const SECOND = 1000
 export const MINUTE = 60 * SECOND
 export const TENTHS_UNDER_MS = 10 * SECOND
 
-/** Milliseconds on a clock that never jumps, unlike the time of day. */
-export function now() {
-  return performance.now()
-}
-
-function twoDigits(value) {
+function padTwoDigits(value) {
   return String(Math.floor(value)).padStart(2, '0')
 }
 
 /** A length or position in a video: 01:35. */
 export function formatDuration(ms) {
-  return `${twoDigits(ms / MINUTE)}:${twoDigits((ms % MINUTE) / SECOND)}`
+  return `${padTwoDigits(ms / MINUTE)}:${padTwoDigits((ms % MINUTE) / SECOND)}`
 }
 
 /** A bout timer: 01:35, or 08.4 under ten seconds. */
 export function formatTimer(ms) {
   if (ms >= TENTHS_UNDER_MS) return formatDuration(ms)
-  return `${twoDigits(ms / SECOND)}.${Math.floor((ms % SECOND) / 100)}`
+  return `${padTwoDigits(ms / SECOND)}.${Math.floor((ms % SECOND) / 100)}`
 }
 
 /** "Today 14:05", "3 Jan 18:30" or, in another year, "3 Jan 2026 18:30". */

@@ -1,7 +1,7 @@
 import { resolveLanguage } from '../src/i18n'
 import english from '../src/i18n/english'
 import french from '../src/i18n/french'
-import { nameProblem } from '../src/text'
+import { validateName } from '../src/text'
 import { formatMoment, formatTimer } from '../src/time'
 
 /** Every key with the placeholders of its text. */
@@ -52,5 +52,5 @@ test.each([
   ['e\u0301e\u0301🤺', null],
   ['abcd', 'tooLong'],
 ])('the name %j, where three characters fit, has the problem %s', (text, problem) => {
-  expect(nameProblem(text, 3)).toBe(problem)
+  expect(validateName(text, 3)).toBe(problem)
 })

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import { toByteArray } from 'base64-js'
 import { decodeAdvert } from '../../src/boxes/advert'
-import { FIELDS, lightOf, SIDES } from '../../src/boxes/bout'
+import { FIELDS, getLight, SIDES } from '../../src/boxes/bout'
 import { CAMERA_CACHE } from './files'
 import { drawScene } from './scene'
 
@@ -38,7 +38,7 @@ export function createCamera({ hall, disk, filmedAddress }) {
       const reading = address === filmedAddress() && data && decodeAdvert(toByteArray(data))
       if (!reading) return
       for (const side of SIDES) {
-        const kind = lightOf(reading, side)
+        const kind = getLight(reading, side)
         if (!kind) hits[side] = null
         else hits[side] ??= { kind, at: performance.now() - reading[FIELDS[side].hit].ms }
       }

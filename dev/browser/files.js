@@ -13,7 +13,7 @@ export function createDisk() {
     read: (path) => files.get(path),
     pathsIn: (folder) => [...files.keys()].filter((path) => path.startsWith(folder)),
 
-    urlOf(path) {
+    getUrl(path) {
       if (files.has(path) && !urls.has(path))
         urls.set(path, URL.createObjectURL(files.get(path).blob))
       return urls.get(path)
@@ -38,18 +38,18 @@ export const CAMERA_CACHE = 'camera/'
 /** Stands in for src/device/files.js. */
 export function createFiles(disk) {
   return {
-    uriOf: (name) => disk.urlOf(RECORDINGS + name),
+    getUri: (name) => disk.getUrl(RECORDINGS + name),
     exists: (name) => Boolean(disk.read(RECORDINGS + name)),
-    modifiedAt: (name) => disk.read(RECORDINGS + name).modifiedAt,
+    getModifiedAt: (name) => disk.read(RECORDINGS + name).modifiedAt,
     list: () => disk.pathsIn(RECORDINGS).map((path) => path.slice(RECORDINGS.length)),
-    usedBytes: () =>
+    getUsedBytes: () =>
       disk.pathsIn(RECORDINGS).reduce((sum, path) => sum + disk.read(path).blob.size, 0),
     getFreeBytes: async () => FREE_BYTES,
     listCameraFiles: () =>
       disk.pathsIn(CAMERA_CACHE).map((uri) => ({ uri, modifiedAt: disk.read(uri).modifiedAt })),
     remove: (name) => disk.remove(RECORDINGS + name),
 
-    async keep(uri, name) {
+    async moveFromCache(uri, name) {
       const { blob, modifiedAt } = disk.read(uri)
       await Promise.all([disk.write(RECORDINGS + name, blob, modifiedAt), disk.remove(uri)])
     },

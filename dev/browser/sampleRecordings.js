@@ -7,7 +7,7 @@ import { sampleTimeline } from '../hall/sampleTimeline'
 import { filmCanvas, pictureSize } from './camera'
 import { RECORDINGS } from './files'
 import { drawScene } from './scene'
-import { jpegOf } from './videos'
+import { encodeJpeg } from './videos'
 
 const HOUR = 3_600_000
 
@@ -23,7 +23,7 @@ async function filmClip(isLandscape) {
   film.stop()
   return {
     mp4: await film.ended,
-    jpg: await jpegOf(canvas),
+    jpg: await encodeJpeg(canvas),
     aspectRatio: canvas.width / canvas.height,
   }
 }
@@ -43,7 +43,7 @@ export async function addSampleRecordings({ store, services }, disk, samples) {
 
   await services.library.transact(async (db) => {
     for (const [index, { strip = 1, title, tags = [], isPortrait, bout }] of samples.entries()) {
-      const id = services.newId()
+      const id = services.createId()
       const stripLabel = `Strip ${strip}`
       const { aspectRatio, mp4, jpg } = isPortrait ? upright : wide
       const { rows = [], ...result } = bout

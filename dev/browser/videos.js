@@ -10,20 +10,20 @@ function load(uri) {
   return nextEvent(video, 'loadeddata')
 }
 
-export function jpegOf(canvas) {
+export function encodeJpeg(canvas) {
   return new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', 0.7))
 }
 
 /** Stands in for src/device/videos.js. */
 export function createVideos(disk) {
   return {
-    durationOf: (uri) =>
+    readDuration: (uri) =>
       load(uri).then(
         ({ duration }) => Math.round(duration * 1000),
         () => 0,
       ),
 
-    async thumbnailOf(videoUri, atMs) {
+    async createThumbnail(videoUri, atMs) {
       const video = await load(videoUri)
       video.currentTime = atMs / 1000
       await nextEvent(video, 'seeked')
@@ -32,7 +32,7 @@ export function createVideos(disk) {
       const canvas = Object.assign(document.createElement('canvas'), size)
       canvas.getContext('2d').drawImage(video, 0, 0)
       const uri = 'cache/thumbnail.jpg'
-      await disk.write(uri, await jpegOf(canvas))
+      await disk.write(uri, await encodeJpeg(canvas))
       return { uri, ...size }
     },
   }

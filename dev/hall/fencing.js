@@ -1,5 +1,5 @@
 // Scripts for a simulated box. Each works the box and yields the milliseconds to wait.
-import { FIELDS, otherSide, SIDES, topScore } from '../../src/boxes/bout'
+import { FIELDS, getOtherSide, SIDES, getTopScore } from '../../src/boxes/bout'
 
 const LIGHTS_ON_MS = 2200
 const PHRASE_MS = { foil: [3000, 14_000], epee: [6000, 26_000], sabre: [1200, 4000] }
@@ -12,8 +12,8 @@ const ACTIONS = {
     const delayMs = random.between(2, 80)
     yield delayMs
     const isDouble = delayMs <= 45
-    if (isDouble) box.hit(otherSide(attacker))
-    else box.hit(otherSide(attacker), 'late', delayMs)
+    if (isDouble) box.hit(getOtherSide(attacker))
+    else box.hit(getOtherSide(attacker), 'late', delayMs)
     return isDouble ? 'both' : attacker
   },
 
@@ -23,7 +23,7 @@ const ACTIONS = {
     box.hit(attacker, attack)
     if (random.chance(0.4)) {
       yield random.between(20, 280)
-      box.hit(otherSide(attacker), landing())
+      box.hit(getOtherSide(attacker), landing())
     }
     return attack === 'onTarget' ? attacker : null
   },
@@ -31,11 +31,11 @@ const ACTIONS = {
   *sabre(box, random, attacker) {
     box.hit(attacker)
     if (random.chance(0.4)) {
-      if (random.chance(0.3)) box.hit(otherSide(attacker), 'whipover', random.between(4, 15))
+      if (random.chance(0.3)) box.hit(getOtherSide(attacker), 'whipover', random.between(4, 15))
       return attacker
     }
     yield random.between(5, 160)
-    box.hit(otherSide(attacker))
+    box.hit(getOtherSide(attacker))
     return random.chance(0.8) ? attacker : null
   },
 }
@@ -45,7 +45,7 @@ function* misconduct(box, side) {
   yield 2000
   const isSecondOffence = box.state[FIELDS[side].cards].yellow
   box.showCard(side, { yellow: !isSecondOffence, red: isSecondOffence })
-  if (isSecondOffence) box.award(otherSide(side))
+  if (isSecondOffence) box.award(getOtherSide(side))
 }
 
 function* phrase(box, random, target) {
@@ -61,7 +61,7 @@ function* phrase(box, random, target) {
   box.lightsOut()
   yield random.between(0, 1200)
   const isLevel = state.leftScore === state.rightScore
-  const wouldDecideNothing = isLevel && (state.priority || topScore(state) === target - 1)
+  const wouldDecideNothing = isLevel && (state.priority || getTopScore(state) === target - 1)
   if (scorer && !(scorer === 'both' && wouldDecideNothing)) box.award(scorer)
 }
 
@@ -71,7 +71,7 @@ export function* fenceBout(box, random, target) {
   for (;;) {
     yield* phrase(box, random, target)
     const hasLeader = state.leftScore !== state.rightScore
-    if (hasLeader && (state.priority || topScore(state) >= target)) return
+    if (hasLeader && (state.priority || getTopScore(state) >= target)) return
     yield random.between(2500, 4500)
     if (state.clockMs > 0) continue
 

@@ -1,13 +1,13 @@
 import { createBoxScanner } from '../../src/boxes/BoxScanner'
 import { createEmitter } from '../../src/emitter'
-import { now } from '../../src/time'
+import { getTimestampMs } from '../../src/clock'
 import { fenceAllDay } from './fencing'
 import { createRandom } from './random'
 import { createSimulatedBox } from './simulatedBox'
 
 const ADVERT_INTERVAL_MS = 100
 
-const OBSTACLE_BY_SETTING = {
+const UNAVAILABLE_REASON_BY_SETTING = {
   on: null,
   off: 'poweredOff',
   denied: 'bluetoothDenied',
@@ -22,10 +22,12 @@ export function createHall(seed = 1) {
   const radioChanges = createEmitter()
   let ticker = null
 
-  const scanner = createBoxScanner(({ reportPacket, reportObstacle }) => {
+  const scanner = createBoxScanner(({ reportPacket, reportUnavailableReason }) => {
     let isScanning = false
     air.subscribe((packet) => isScanning && hall.bluetooth === 'on' && reportPacket(packet))
-    radioChanges.subscribe(() => reportObstacle(OBSTACLE_BY_SETTING[hall.bluetooth]))
+    radioChanges.subscribe(() =>
+      reportUnavailableReason(UNAVAILABLE_REASON_BY_SETTING[hall.bluetooth]),
+    )
     return {
       start: () => void (isScanning = true),
       stop: () => void (isScanning = false),
@@ -35,7 +37,7 @@ export function createHall(seed = 1) {
   })
 
   function broadcast(box) {
-    box.advanceTo(now())
+    box.advanceTo(getTimestampMs())
     if (!box.isSilent) air.emit({ ...box.packet(), rssi: box.rssi + random.between(-5, 5) })
   }
 
@@ -60,7 +62,7 @@ export function createHall(seed = 1) {
 
     /** Switches a box on. With a `target` score it fences by itself. */
     addBox({ target, ...fields }) {
-      const box = createSimulatedBox({ address: random.address(), at: now(), ...fields })
+      const box = createSimulatedBox({ address: random.address(), at: getTimestampMs(), ...fields })
       if (target) box.play(fenceAllDay(box, createRandom(random.between(1, 1e6)), target))
       hall.boxes.push(box)
       ticker ??= setInterval(() => hall.boxes.forEach(broadcast), ADVERT_INTERVAL_MS)
@@ -69,7 +71,7 @@ export function createHall(seed = 1) {
 
     /** Does something to a box at this very moment, and sends the advert that shows it. */
     work(box, action) {
-      box.advanceTo(now())
+      box.advanceTo(getTimestampMs())
       action(box)
       broadcast(box)
     },

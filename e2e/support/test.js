@@ -24,8 +24,8 @@ const test = base.extend({
   },
 })
 
-function opacityOf(locator) {
+function getOpacity(locator) {
   return locator.evaluate((element) => Number(getComputedStyle(element).opacity))
 }
 
-module.exports = { test, expect, opacityOf }
+module.exports = { test, expect, getOpacity }

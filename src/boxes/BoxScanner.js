@@ -7,11 +7,11 @@ import { createEmitter } from '../emitter'
  * @property {() => void} start Asks for permission if need be, then listens until `stop`.
  * @property {() => void} stop
  * @property {() => void} retry Asks for permission again.
- * @property {() => void} openSettings Opens the system page that removes the present obstacle.
+ * @property {() => void} openSettings Opens the system page that removes the present unavailableReason.
  * @property {(listener: (raw: Packet) => void) => Function} onPacket
  * @property {(listener: () => void) => Function} onStateChange
  * @property {'on' | 'off' | 'denied'} bluetoothState
- * @property {?string} obstacle Exactly why the state is not 'on': a key of `STATE_BY_OBSTACLE`.
+ * @property {?string} unavailableReason Exactly why the state is not 'on': a key of `STATE_BY_UNAVAILABLE_REASON`.
  *
  * @typedef {object} Packet
  * @property {string} address
@@ -20,7 +20,7 @@ import { createEmitter } from '../emitter'
  * @property {?string} data Manufacturer data in base64, company ID included.
  */
 
-const STATE_BY_OBSTACLE = {
+const STATE_BY_UNAVAILABLE_REASON = {
   poweredOff: 'off',
   locationOff: 'off',
   unsupported: 'off',
@@ -37,19 +37,19 @@ export function createBoxScanner(drive) {
   const packets = createEmitter()
   const stateChanges = createEmitter()
 
-  function reportObstacle(obstacle) {
-    if (obstacle === scanner.obstacle) return
-    scanner.obstacle = obstacle
-    scanner.bluetoothState = STATE_BY_OBSTACLE[obstacle] ?? 'on'
+  function reportUnavailableReason(unavailableReason) {
+    if (unavailableReason === scanner.unavailableReason) return
+    scanner.unavailableReason = unavailableReason
+    scanner.bluetoothState = STATE_BY_UNAVAILABLE_REASON[unavailableReason] ?? 'on'
     stateChanges.emit()
   }
 
   const scanner = {
     bluetoothState: 'on',
-    obstacle: null,
+    unavailableReason: null,
     onPacket: packets.subscribe,
     onStateChange: stateChanges.subscribe,
-    ...drive({ reportPacket: packets.emit, reportObstacle }),
+    ...drive({ reportPacket: packets.emit, reportUnavailableReason }),
   }
   return scanner
 }

@@ -22,13 +22,13 @@ export const FIELDS = {
   },
 }
 
-export function otherSide(side) {
+export function getOtherSide(side) {
   return side === 'left' ? 'right' : 'left'
 }
 
 /** Where a fencer stands in the picture: on the other side when filmed from across the strip. */
-export function sideInPicture(side, swapped) {
-  return swapped ? otherSide(side) : side
+export function getDisplaySide(side, swapped) {
+  return swapped ? getOtherSide(side) : side
 }
 
 /** Whether 'left', 'right', 'both' or null takes in this side. */
@@ -37,29 +37,29 @@ export function includesSide(sides, side) {
 }
 
 /** The lamp that is lit on a side: 'onTarget', 'offTarget' or null. */
-export function lightOf({ lights }, side) {
+export function getLight({ lights }, side) {
   if (lights[FIELDS[side].on]) return 'onTarget'
   return lights[FIELDS[side].off] ? 'offTarget' : null
 }
 
 /** The lamp that came on between two states, if any. */
-export function risenLight(before, after, side) {
-  const light = lightOf(after, side)
-  return light === lightOf(before, side) ? null : light
+export function getRisenLight(before, after, side) {
+  const light = getLight(after, side)
+  return light === getLight(before, side) ? null : light
 }
 
 /** Whose score differs: 'left', 'right', 'both' or null. */
-export function changedScoreSide(before, after) {
+export function getChangedScoreSide(before, after) {
   const right = before.rightScore !== after.rightScore
   if (before.leftScore !== after.leftScore) return right ? 'both' : 'left'
   return right ? 'right' : null
 }
 
-export function totalScore(bout) {
+export function getTotalScore(bout) {
   return bout.leftScore + bout.rightScore
 }
 
-export function topScore(bout) {
+export function getTopScore(bout) {
   return Math.max(bout.leftScore, bout.rightScore)
 }
 
@@ -73,13 +73,13 @@ export function isTimeUp(bout) {
 }
 
 /** What the box's one clock is timing: 'break', 'priority' or 'period'. */
-export function clockPhase(bout) {
+export function getClockPhase(bout) {
   if (bout.breakMs !== null && !isTimeUp(bout)) return 'break'
   return bout.priority ? 'priority' : 'period'
 }
 
 /** Whether the referee reset the box, as opposed to taking back the only point. */
 export function isCleared(before, after) {
-  if (totalScore(after) > 0 || totalScore(before) === 0) return false
-  return topScore(before) > 1 || after.clockMs > before.clockMs || after.period < before.period
+  if (getTotalScore(after) > 0 || getTotalScore(before) === 0) return false
+  return getTopScore(before) > 1 || after.clockMs > before.clockMs || after.period < before.period
 }

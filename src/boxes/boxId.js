@@ -3,11 +3,11 @@
 const BOX_NAME = /^SkF:(\d+)/
 
 /** The box name that an ID or an advertised name starts with, or null. */
-export function boxNameOf(text) {
+export function getAdvertisedName(text) {
   return text?.match(BOX_NAME)?.[0] ?? null
 }
 
-export function stripNumberOf(boxId) {
+export function getStripNumber(boxId) {
   const match = boxId.match(BOX_NAME)
   return match && Number(match[1])
 }
@@ -21,12 +21,12 @@ export function newBoxId({ name, address }, isTaken) {
 
 /** Orders by strip number, 2 before 10, with nameless boxes last. */
 export function compareBoxIds(a, b) {
-  const rank = (boxId) => stripNumberOf(boxId) ?? Number.MAX_SAFE_INTEGER
+  const rank = (boxId) => getStripNumber(boxId) ?? Number.MAX_SAFE_INTEGER
   return rank(a) - rank(b) || a.length - b.length || Number(a > b) - Number(a < b)
 }
 
 /** The first strip number that two of these boxes share, or null. */
 export function sharedStripNumber(boxIds) {
-  const strips = boxIds.map(stripNumberOf).filter((strip) => strip !== null)
+  const strips = boxIds.map(getStripNumber).filter((strip) => strip !== null)
   return strips.find((strip, index) => strips.indexOf(strip) < index) ?? null
 }

@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js'
 import { createEmitter } from '../emitter'
-import { MINUTE, now, SECOND } from '../time'
+import { getTimestampMs } from '../clock'
+import { MINUTE, SECOND } from '../time'
 import { ADVERT_LENGTH, decodeAdvert } from './advert'
 import { compareBoxIds } from './boxId'
 import { isInRange, UNLISTED_AFTER_MS } from './presence'
@@ -29,7 +30,7 @@ function decode(data) {
 }
 
 /** A box's bout, or null when it has no signal. */
-export function liveBoutOf({ bout, presence }) {
+export function getLiveBout({ bout, presence }) {
   return isInRange(presence) ? bout : null
 }
 
@@ -46,7 +47,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   const moves = createEmitter()
   const publisher = createPublisher(onChange)
   const roster = createRoster({ isRecording: isFollowed, onAdvert: track, onAddress, onMove: move })
-  let quietSince = now()
+  let quietSince = getTimestampMs()
   let isQuiet = false
 
   function isFollowed(boxId) {
@@ -59,18 +60,18 @@ export function createFeed({ profileOf, onChange, onAddress }) {
   }
 
   function refreshView(boxId) {
-    trackers.get(boxId)?.updateView(now())
+    trackers.get(boxId)?.updateView(getTimestampMs())
   }
 
   function tell({ boxId, listener }, at) {
     const { view = UNHEARD_BOX, reading } = trackers.get(boxId) ?? {}
-    listener({ at, bout: liveBoutOf(view), reading })
+    listener({ at, bout: getLiveBout(view), reading })
   }
 
   function addTracker(boxId) {
     const tracker = createTracker((before, at) => {
       for (const follower of followers) {
-        const isNews = follower.boxId === boxId && liveBoutOf(tracker.view) !== liveBoutOf(before)
+        const isNews = follower.boxId === boxId && getLiveBout(tracker.view) !== getLiveBout(before)
         if (isNews) tell(follower, at)
       }
       publisher.setView(boxId, tracker.view, before)
@@ -88,7 +89,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     isQuiet = value
   }
 
-  function restartQuietWait(at = now()) {
+  function restartQuietWait(at = getTimestampMs()) {
     quietSince = at
     setQuiet(false)
   }
@@ -135,14 +136,14 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     const reading = last?.data === data ? last.reading : decode(data)
     if (!reading) return void counters.bad++
 
-    const at = now()
+    const at = getTimestampMs()
     counters.decoded++
     roster.hear({ address, name, rssi, data, reading, at })
     restartQuietWait(at)
   }
 
   function tick() {
-    const at = now()
+    const at = getTimestampMs()
     roster.settle(at)
     trackers.forEach((tracker, boxId) => {
       if (hasSubscribers(boxId)) tracker.updateView(at)
@@ -172,7 +173,7 @@ export function createFeed({ profileOf, onChange, onAddress }) {
       const follower = { boxId, listener }
       refreshView(boxId)
       followers.add(follower)
-      tell(follower, now())
+      tell(follower, getTimestampMs())
       return () => void followers.delete(follower)
     },
 

@@ -1,4 +1,4 @@
-import { boxNameOf, newBoxId } from './boxId'
+import { getAdvertisedName, newBoxId } from './boxId'
 import { LOST_AFTER_MS } from './presence'
 import { judgeSender } from './succession'
 
@@ -28,7 +28,7 @@ export function createRoster({ isRecording, onAdvert, onAddress, onMove }) {
   }
 
   function addBox(id) {
-    const box = { id, name: boxNameOf(id), line: [], last: null }
+    const box = { id, name: getAdvertisedName(id), line: [], last: null }
     boxes.set(id, box)
     return box
   }
@@ -100,7 +100,7 @@ export function createRoster({ isRecording, onAdvert, onAddress, onMove }) {
     sender.first ??= advert
     sender.last = advert
 
-    const name = advert.name === sender.name ? sender.name : boxNameOf(advert.name)
+    const name = advert.name === sender.name ? sender.name : getAdvertisedName(advert.name)
     const hasNewName = name !== null && name !== sender.name
     if (hasNewName) learnName(sender, name)
 

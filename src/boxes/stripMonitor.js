@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import { MINUTE, SECOND } from '../time'
-import { changedScoreSide, formatScore, isCleared, totalScore } from './bout'
+import { getChangedScoreSide, formatScore, isCleared, getTotalScore } from './bout'
 
 // Fencers who referee themselves short on purpose for up to three seconds.
 const LASTING_MS = 5 * SECOND
@@ -18,7 +18,7 @@ function wiringOf(reading) {
 function hasMovedOn(before, after) {
   return (
     before.clockMs !== after.clockMs ||
-    changedScoreSide(before, after) !== null ||
+    getChangedScoreSide(before, after) !== null ||
     before.period !== after.period ||
     before.priority !== after.priority ||
     before.lights.leftOn !== after.lights.leftOn ||
@@ -55,9 +55,9 @@ export function createStripMonitor() {
     updateWiring(wiringOf(after), at)
     if (!before || hasMovedOn(before, after)) movedAt = at
 
-    const scoreChanged = before && changedScoreSide(before, after)
+    const scoreChanged = before && getChangedScoreSide(before, after)
     if (after.clockRunning || scoreChanged) fencersLeft = false
-    if (after.clockRunning || totalScore(after) > 0) {
+    if (after.clockRunning || getTotalScore(after) > 0) {
       if (!hasBout) {
         latestWiring.since = at
         previousWiring = latestWiring

@@ -1,18 +1,18 @@
-import { isTimeUp, topScore } from './bout'
+import { isTimeUp, getTopScore } from './bout'
 
 export const TARGET_SCORES = [5, 10, 15, 45]
 
 function isFinished(bout, targetScore) {
   const hasLeader = bout.leftScore !== bout.rightScore
   if (bout.priority) return hasLeader || isTimeUp(bout)
-  return hasLeader && targetScore !== null && topScore(bout) >= targetScore
+  return hasLeader && targetScore !== null && getTopScore(bout) >= targetScore
 }
 
 /** With no target chosen, a halt on a usual winning score may well be the end. */
 function mayBeOver(bout, targetScore) {
   if (isTimeUp(bout)) return true
   if (targetScore !== null || bout.clockRunning) return false
-  return bout.leftScore !== bout.rightScore && TARGET_SCORES.includes(topScore(bout))
+  return bout.leftScore !== bout.rightScore && TARGET_SCORES.includes(getTopScore(bout))
 }
 
 /** The one thing that an organizer should know about a strip: `{ kind, value }` or null. */

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../time'
-import { topScore, totalScore } from './bout'
+import { getTopScore, getTotalScore } from './bout'
 import { compareBoxIds } from './boxId'
 import { LOST_AFTER_MS } from './presence'
 
@@ -29,7 +29,7 @@ function boutDistance(before, after, elapsedMs) {
 
 /** True if `reading` neither continues the box's bout nor could follow a reset within `gapMs`. */
 function isUnreachableBout(reading, distance, gapMs) {
-  return distance >= OTHER_BOUT && topScore(reading) > Math.max(gapMs, 0) / FASTEST_POINT_MS
+  return distance >= OTHER_BOUT && getTopScore(reading) > Math.max(gapMs, 0) / FASTEST_POINT_MS
 }
 
 function findCandidates({ name, first }, boxes, isRecording) {
@@ -77,5 +77,5 @@ export function judgeSender(sender, boxes, { at, isRecording }) {
   const standsOut = best && (!runnerUp || runnerUp.distance - best.distance >= SAME_BOUT / 2)
   const match = standsOut && hasGoneQuiet(best, sender, at) ? best : null
   if (at - sender.first.at >= NAME_WAIT_MS) return match ?? newcomer
-  return match?.distance < SAME_BOUT && totalScore(sender.first.reading) > 0 ? match : null
+  return match?.distance < SAME_BOUT && getTotalScore(sender.first.reading) > 0 ? match : null
 }

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal'
 import { SECOND } from '../time'
-import { changedScoreSide } from './bout'
-import { isInRange, presenceAfter } from './presence'
+import { getChangedScoreSide } from './bout'
+import { isInRange, getPresence } from './presence'
 import { createSignalMeter } from './signal'
 import { createStripMonitor } from './stripMonitor'
 
@@ -76,7 +76,7 @@ export function createTracker(onChange) {
   }
 
   function presenceAt(at) {
-    return presenceAfter(at - tracker.lastHeardAt, tracker.reading.sleeping)
+    return getPresence(at - tracker.lastHeardAt, tracker.reading.sleeping)
   }
 
   function redraw(at) {
@@ -99,7 +99,7 @@ export function createTracker(onChange) {
   }
 
   function compare(before, after, at) {
-    const side = changedScoreSide(before, after)
+    const side = getChangedScoreSide(before, after)
     if (side) {
       lastChangedSide = side
       lastChangedAt = at

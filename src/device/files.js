@@ -19,11 +19,11 @@ async function getFreeBytes() {
 
 /** The recordings' files, by name. */
 export const files = {
-  uriOf: (name) => fileNamed(name).uri,
+  getUri: (name) => fileNamed(name).uri,
   exists: (name) => fileNamed(name).exists,
-  modifiedAt: (name) => fileNamed(name).lastModified,
+  getModifiedAt: (name) => fileNamed(name).lastModified,
   list: () => filesIn(folder()).map((file) => file.name),
-  usedBytes: () => (folder().exists ? (folder().size ?? 0) : 0),
+  getUsedBytes: () => (folder().exists ? (folder().size ?? 0) : 0),
   getFreeBytes,
 
   /** What expo-camera has written and nobody has moved yet. */
@@ -33,7 +33,7 @@ export const files = {
       modifiedAt: lastModified,
     })),
 
-  async keep(uri, name) {
+  async moveFromCache(uri, name) {
     folder().create({ idempotent: true, intermediates: true })
     await new File(uri).move(fileNamed(name), { overwrite: true })
   },

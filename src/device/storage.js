@@ -5,5 +5,5 @@ import { openDatabaseAsync } from 'expo-sqlite'
 export const storageAdapters = {
   keyValueStorage: AsyncStorage,
   openDatabase: () => openDatabaseAsync('library.db'),
-  newId: randomUUID,
+  createId: randomUUID,
 }

@@ -40,7 +40,7 @@ async function waitBeforeRetry() {
 
 export const videos = {
   /** Resolves to a file's length in ms, or 0 if it cannot be played. Rejects if it cannot tell. */
-  async durationOf(uri) {
+  async readDuration(uri) {
     const durationMs = await loadDuration(uri).catch(() => 0)
     if (durationMs) return durationMs
     // iOS can fail to load a valid file in the background or just after a phone call.
@@ -49,5 +49,5 @@ export const videos = {
   },
 
   /** Resolves to `{ uri, width, height }` of a JPEG in the cache. */
-  thumbnailOf: (uri, atMs) => getThumbnailAsync(uri, { time: Math.round(atMs), quality: 0.5 }),
+  createThumbnail: (uri, atMs) => getThumbnailAsync(uri, { time: Math.round(atMs), quality: 0.5 }),
 }

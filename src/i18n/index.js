@@ -3,7 +3,7 @@ import { initReactI18next } from 'react-i18next'
 import english from './english'
 import french from './french'
 
-export { boxName, describeMoment, describeStop } from './phrases'
+export { getBoxName, describeMoment, describeStop } from './phrases'
 
 /** Each language under its own name, so that it can be found from any other. */
 export const LANGUAGE_NAMES = { en: 'English', fr: 'Français' }

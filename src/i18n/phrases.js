@@ -1,9 +1,9 @@
-import { sideInPicture, stripNumberOf } from '../boxes'
+import { getDisplaySide, getStripNumber } from '../boxes'
 import { formatMoment } from '../time'
 
 /** The user's label, else "Strip 4" from the box's own name, else "Unlabelled". */
-export function boxName(t, boxId, stripLabel) {
-  const number = stripNumberOf(boxId)
+export function getBoxName(t, boxId, stripLabel) {
+  const number = getStripNumber(boxId)
   return stripLabel ?? (number === null ? t('box.unlabelled') : t('box.strip', { number }))
 }
 
@@ -16,7 +16,7 @@ export function describeStop(t, { touches }, swapped) {
   const [first, second] = touches
   if (first.kind === second?.kind) return t(`touch.both.${first.kind}`)
   return touches
-    .map(({ side, kind }) => `touch.${sideInPicture(side, swapped)}.${kind}`)
+    .map(({ side, kind }) => `touch.${getDisplaySide(side, swapped)}.${kind}`)
     .sort()
     .map((key) => t(key))
     .join(' · ')

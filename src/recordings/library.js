@@ -9,7 +9,7 @@ import { openTimeline } from './timeline/timeline'
 export const MAX_TITLE_LENGTH = 80
 
 /** The stored recordings: their rows in the database and their files. `open` comes first. */
-export function createLibrary({ openDatabase, files, videos, newId }) {
+export function createLibrary({ openDatabase, files, videos, createId }) {
   let opening = null
 
   const transact = async (task) => (await opening)(task)
@@ -25,7 +25,7 @@ export function createLibrary({ openDatabase, files, videos, newId }) {
   const library = {
     files,
     videos,
-    newId,
+    createId,
     transact,
 
     async open({ strayTitle }) {

@@ -6,7 +6,7 @@ async function rescue(library, draft) {
   const cameraUri = videoUri ? null : findCameraFile(library, draft)
   if (cameraUri) videoUri = await keepVideo(library, draft.id, cameraUri)
 
-  const durationMs = videoUri && (await videos.durationOf(files.uriOf(videoUri)))
+  const durationMs = videoUri && (await videos.readDuration(files.getUri(videoUri)))
   if (!durationMs) {
     await erase(library, draft.id)
     return 'unrecoverable'
@@ -17,8 +17,8 @@ async function rescue(library, draft) {
 
 /** Drafts for the videos that were filmed while the database could not be written. */
 async function draftsForStrays(library, recordings, title) {
-  const { files, newId } = library
-  for (const { uri } of files.listCameraFiles()) await keepVideo(library, newId(), uri)
+  const { files, createId } = library
+  for (const { uri } of files.listCameraFiles()) await keepVideo(library, createId(), uri)
   const knownIds = new Set(recordings.map(({ id }) => id))
   return files
     .list()
@@ -28,7 +28,7 @@ async function draftsForStrays(library, recordings, title) {
       boxId: null,
       stripLabel: null,
       title,
-      startedAt: new Date(files.modifiedAt(name)).toISOString(),
+      startedAt: new Date(files.getModifiedAt(name)).toISOString(),
       aspectRatio: 16 / 9,
       swapped: false,
       stoppedMs: null,

@@ -14,7 +14,7 @@ const TYPICAL_CAMERA_DELAY_MS = 700
 // A video that is shorter by more than this did not start late: it ended early.
 const MAX_CAMERA_DELAY_MS = 4 * SECOND
 
-export function extensionOf(fileName) {
+export function getExtension(fileName) {
   return fileName.split('.').at(-1)
 }
 
@@ -24,13 +24,13 @@ export function ownerOf(fileName) {
 }
 
 export function isVideo(fileName) {
-  return extensionOf(fileName) !== THUMBNAIL_EXTENSION
+  return getExtension(fileName) !== THUMBNAIL_EXTENSION
 }
 
 /** Moves the camera's file out of the cache, which the system may empty. Returns its new name. */
 export async function keepVideo({ files }, id, cameraUri) {
-  const videoUri = `${id}.${extensionOf(cameraUri)}`
-  await files.keep(cameraUri, videoUri)
+  const videoUri = `${id}.${getExtension(cameraUri)}`
+  await files.moveFromCache(cameraUri, videoUri)
   return videoUri
 }
 
@@ -43,9 +43,12 @@ export function findCameraFile({ files }, { startedAt }) {
 
 async function makeThumbnail({ files, videos }, { id, videoUri, durationMs }) {
   try {
-    const { uri, width, height } = await videos.thumbnailOf(files.uriOf(videoUri), durationMs / 2)
+    const { uri, width, height } = await videos.createThumbnail(
+      files.getUri(videoUri),
+      durationMs / 2,
+    )
     const thumbUri = `${id}.${THUMBNAIL_EXTENSION}`
-    await files.keep(uri, thumbUri)
+    await files.moveFromCache(uri, thumbUri)
     return { thumbUri, aspectRatio: width / height }
   } catch {
     return { thumbUri: null }

@@ -1,12 +1,12 @@
-import { fold } from '../text'
+import { foldText } from '../text'
 
 /** Folds every searchable text once, so that a keystroke only compares. */
 export function indexRecordings(recordings, tagsById) {
   return recordings.map((recording) => ({
     recording,
     text: [
-      fold(recording.title),
-      fold(recording.stripLabel ?? ''),
+      foldText(recording.title),
+      foldText(recording.stripLabel ?? ''),
       ...recording.tagIds.map((tagId) => tagsById[tagId].foldedName),
     ].join('\n'),
   }))
@@ -17,7 +17,7 @@ const STRIP_NAME_PATTERN = /\b(?:strip|piste) \d+/g
 
 /** Returns a predicate that is true for a folded text that contains every term of `query`. */
 function createTextMatcher(query) {
-  const foldedQuery = fold(query)
+  const foldedQuery = foldText(query)
   const stripNames = foldedQuery.match(STRIP_NAME_PATTERN) ?? []
   const stripPatterns = stripNames.map((name) => new RegExp(`${name}(?!\\d)`))
   const words = foldedQuery.replace(STRIP_NAME_PATTERN, '').split(' ')

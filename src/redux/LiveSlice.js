@@ -3,7 +3,13 @@ import { UNHEARD_BOX } from '../boxes'
 
 const liveSlice = createSlice({
   name: 'live',
-  initialState: { boxes: {}, listedIds: [], isQuiet: false, bluetoothState: 'on', obstacle: null },
+  initialState: {
+    boxes: {},
+    listedIds: [],
+    isQuiet: false,
+    bluetoothState: 'on',
+    unavailableReason: null,
+  },
   reducers: {
     hallChanged(state, { payload: { views, facts } }) {
       for (const { boxId, view } of views) {
@@ -12,8 +18,8 @@ const liveSlice = createSlice({
       }
       Object.assign(state, facts)
     },
-    radioChanged(state, { payload: { bluetoothState, obstacle } }) {
-      Object.assign(state, { bluetoothState, obstacle })
+    radioChanged(state, { payload: { bluetoothState, unavailableReason } }) {
+      Object.assign(state, { bluetoothState, unavailableReason })
     },
   },
 })
@@ -36,8 +42,8 @@ export function selectBluetoothState(state) {
   return state.live.bluetoothState
 }
 
-export function selectObstacle(state) {
-  return state.live.obstacle
+export function selectUnavailableReason(state) {
+  return state.live.unavailableReason
 }
 
 export default liveSlice.reducer

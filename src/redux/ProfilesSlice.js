@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { defaultColour, freeColour } from '../boxes'
+import { getDefaultColour, findUnusedColour } from '../boxes'
 
 const profilesSlice = createSlice({
   name: 'profiles',
@@ -12,7 +12,7 @@ const profilesSlice = createSlice({
         byId[id] ??= {
           id,
           stripLabel: null,
-          colour: defaultColour(id),
+          colour: getDefaultColour(id),
           watched: false,
           order: 0,
           createdAt,
@@ -56,7 +56,7 @@ export function selectProfile(state, boxId) {
 }
 
 export function selectBoxColour(state, boxId) {
-  return selectProfile(state, boxId)?.colour ?? defaultColour(boxId)
+  return selectProfile(state, boxId)?.colour ?? getDefaultColour(boxId)
 }
 
 export function selectIsWatched(state, boxId) {
@@ -77,7 +77,7 @@ export const selectWatchedIds = createSelector(
 export function selectColourOnWatch(state, boxId) {
   const others = selectWatchedIds(state).filter((id) => id !== boxId)
   const takenColours = others.map((id) => selectBoxColour(state, id))
-  return freeColour(selectBoxColour(state, boxId), takenColours)
+  return findUnusedColour(selectBoxColour(state, boxId), takenColours)
 }
 
 export default profilesSlice.reducer

@@ -15,7 +15,12 @@ import { toastRaised } from './ToastSlice'
 export function startListening() {
   return (dispatch, getState, { scanner, feed }) => {
     function reportRadio() {
-      dispatch(radioChanged({ bluetoothState: scanner.bluetoothState, obstacle: scanner.obstacle }))
+      dispatch(
+        radioChanged({
+          bluetoothState: scanner.bluetoothState,
+          unavailableReason: scanner.unavailableReason,
+        }),
+      )
       feed.restartQuietWait()
     }
 

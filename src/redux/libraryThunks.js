@@ -1,5 +1,5 @@
 import i18n, { describeStop } from '../i18n'
-import { exportName, extensionOf, NewerDatabaseError, writeSubtitles } from '../recordings'
+import { getExportFileName, getExtension, NewerDatabaseError, writeSubtitles } from '../recordings'
 import {
   libraryOpened,
   libraryRefused,
@@ -77,8 +77,8 @@ export function deleteTag(tagId) {
 
 export function shareVideo(recording) {
   return toastingFailure('shareFailed', (dispatch, { files, sharing }) => {
-    const name = exportName(recording, extensionOf(recording.videoUri))
-    return sharing.shareFile(files.uriOf(recording.videoUri), name)
+    const name = getExportFileName(recording, getExtension(recording.videoUri))
+    return sharing.shareFile(files.getUri(recording.videoUri), name)
   })
 }
 
@@ -86,6 +86,6 @@ export function shareSubtitles(recording) {
   return toastingFailure('shareFailed', async (dispatch, { library, sharing }) => {
     const describe = (stop) => describeStop(i18n.t, stop, recording.swapped)
     const text = writeSubtitles(recording, await library.readTimeline(recording.id), describe)
-    await sharing.shareText(text, exportName(recording, 'srt'))
+    await sharing.shareText(text, getExportFileName(recording, 'srt'))
   })
 }

@@ -1,5 +1,5 @@
-import i18n, { boxName } from '../i18n'
-import { now } from '../time'
+import i18n, { getBoxName } from '../i18n'
+import { getTimestampMs } from '../clock'
 import { recordingAdded } from './LibrarySlice'
 import { editRecording } from './libraryThunks'
 import { selectProfile } from './ProfilesSlice'
@@ -21,9 +21,10 @@ export function measureFreeSpace() {
 function film(camera, aspectRatio) {
   return async (dispatch, getState, { recorder }) => {
     const { boxId, swapped } = selectRecorder(getState())
-    const stripLabel = boxId && boxName(i18n.t, boxId, selectProfile(getState(), boxId)?.stripLabel)
+    const stripLabel =
+      boxId && getBoxName(i18n.t, boxId, selectProfile(getState(), boxId)?.stripLabel)
     const title = stripLabel ?? i18n.t('recorder.untitled')
-    dispatch(filmingStarted(now()))
+    dispatch(filmingStarted(getTimestampMs()))
     const { recording, problem } = await recorder.record({
       camera,
       details: { boxId, stripLabel, title, swapped, aspectRatio },

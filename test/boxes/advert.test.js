@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 import { decodeAdvert } from '../../src/boxes/advert'
-import { readingOf } from '../support/timelines'
+import { createReading } from '../support/timelines'
 
 const EXAMPLE = Uint8Array.from(Buffer.from('880E0212005F0C0008050000870510', 'hex'))
 
@@ -111,5 +111,5 @@ test('reads back whatever the simulated boxes send', () => {
     hitLeft: fc.option(hit),
     hitRight: fc.option(hit),
   })
-  fc.assert(fc.property(state, (sent) => void expect(readingOf(sent)).toMatchObject(sent)))
+  fc.assert(fc.property(state, (sent) => void expect(createReading(sent)).toMatchObject(sent)))
 })

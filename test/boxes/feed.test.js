@@ -1,5 +1,5 @@
 import { createRandom } from '../../dev/hall/random'
-import { opacityAfter } from '../../src/boxes'
+import { getOpacity } from '../../src/boxes'
 import { listen, packet } from '../support/listening'
 
 const ID = 'SkF:1'
@@ -41,7 +41,7 @@ describe('presence', () => {
     [8000, true, 0.3],
     [60_000, true, 0.2],
   ])('after %i ms of silence, asleep %s, the opacity is %d', (silentMs, sleeping, opacity) => {
-    expect(opacityAfter(silentMs, sleeping)).toBeCloseTo(opacity)
+    expect(getOpacity(silentMs, sleeping)).toBeCloseTo(opacity)
   })
 
   test('the hall is quiet after 10 s with no box', () => {

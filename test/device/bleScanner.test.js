@@ -3,17 +3,17 @@ import { radio } from '../fakes/bluetooth'
 import { createBleScanner } from '../../src/device/bluetooth/bleScanner'
 import { listen, packet } from '../support/listening'
 
-const pass = (ms) => jest.advanceTimersByTimeAsync(ms)
+const advanceTime = (ms) => jest.advanceTimersByTimeAsync(ms)
 
 let scanner
 
 async function start(conditions) {
   radio.reset(conditions)
   scanner = createBleScanner()
-  const seen = { obstacles: [], presences: new Set() }
-  scanner.onStateChange(() => seen.obstacles.push(scanner.obstacle))
+  const seen = { unavailableReasons: [], presences: new Set() }
+  scanner.onStateChange(() => seen.unavailableReasons.push(scanner.unavailableReason))
   listen({ scanner, onView: (boxId, { presence }) => seen.presences.add(`${boxId} ${presence}`) })
-  await pass(600)
+  await advanceTime(600)
   return seen
 }
 
@@ -51,9 +51,9 @@ test('ten flips to the foreground make at most five starts in 30 s, and end up s
   await start()
   for (let flip = 0; flip < 20; flip++) {
     radio.setAppState(flip % 2 ? 'active' : 'background')
-    await pass(1000)
+    await advanceTime(1000)
   }
-  await pass(12_000)
+  await advanceTime(12_000)
   const spans = radio.starts.slice(5).map(({ at }, index) => at - radio.starts[index].at)
   expect(spans).not.toEqual([])
   expect(Math.min(...spans)).toBeGreaterThan(30_000)
@@ -61,18 +61,18 @@ test('ten flips to the foreground make at most five starts in 30 s, and end up s
 })
 
 test('waits through Unknown with no banner, then starts once', async () => {
-  const { obstacles } = await start({ os: 'ios', state: 'Unknown' })
-  await pass(20_000)
+  const { unavailableReasons } = await start({ os: 'ios', state: 'Unknown' })
+  await advanceTime(20_000)
   radio.setState('PoweredOn')
-  await pass(5000)
-  expect(obstacles).toEqual([])
+  await advanceTime(5000)
+  expect(unavailableReasons).toEqual([])
   expect(radio.starts).toHaveLength(1)
   expect(radio.prompts).toEqual([])
 })
 
 test('backs off from three failed starts, recovers, and has one listener', async () => {
   await start({ failingStarts: 3 })
-  await pass(10_000)
+  await advanceTime(10_000)
   const waits = radio.starts.slice(1).map(({ at }, index) => at - radio.starts[index].at)
   expect(waits.map((ms) => Math.round(ms / 1000))).toEqual([1, 2, 4])
   expect(radio.countListeners()).toBe(1)
@@ -82,7 +82,7 @@ test('backs off from three failed starts, recovers, and has one listener', async
 test('resumes after Bluetooth goes off and on', async () => {
   await start()
   radio.setState('PoweredOff')
-  expect(scanner).toMatchObject({ bluetoothState: 'off', obstacle: 'poweredOff' })
+  expect(scanner).toMatchObject({ bluetoothState: 'off', unavailableReason: 'poweredOff' })
   scanner.openSettings()
   expect(Linking.sendIntent).toHaveBeenLastCalledWith('android.settings.BLUETOOTH_SETTINGS')
   radio.setState('PoweredOn')
@@ -93,53 +93,53 @@ test('resumes after Bluetooth goes off and on', async () => {
 test('stops in the background and resumes in the foreground', async () => {
   await start()
   radio.setAppState('background')
-  await pass(5 * 60_000)
+  await advanceTime(5 * 60_000)
   expect(radio.starts).toHaveLength(1)
   expect(radio.countListeners()).toBe(0)
   radio.setAppState('active')
-  await pass(10)
+  await advanceTime(10)
   expect(isHearing()).toBe(true)
 })
 
 test('scan without connect is denied, asks only once, and a retry asks again', async () => {
   await start({ refuses: /CONNECT/ })
   radio.setAppState('active')
-  await pass(10_000)
-  expect(scanner).toMatchObject({ bluetoothState: 'denied', obstacle: 'bluetoothDenied' })
+  await advanceTime(10_000)
+  expect(scanner).toMatchObject({ bluetoothState: 'denied', unavailableReason: 'bluetoothDenied' })
   expect(radio.prompts).toEqual([['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT']])
   expect(radio.starts).toEqual([])
 
   radio.refuses = null
   scanner.retry()
-  await pass(600)
+  await advanceTime(600)
   expect(scanner.bluetoothState).toBe('on')
   expect(isHearing()).toBe(true)
 })
 
 test('notices a permission given in the system settings', async () => {
   await start({ version: 30, refuses: /LOCATION/ })
-  expect(scanner.obstacle).toBe('locationDenied')
+  expect(scanner.unavailableReason).toBe('locationDenied')
   radio.granted = ['android.permission.ACCESS_FINE_LOCATION']
   radio.setAppState('active')
-  await pass(10)
+  await advanceTime(10)
   expect(isHearing()).toBe(true)
 })
 
 test('says that location is off on Android 11, steadily, until it is on', async () => {
-  const { obstacles } = await start({ version: 30, isLocationOff: true })
-  await pass(60_000)
+  const { unavailableReasons } = await start({ version: 30, isLocationOff: true })
+  await advanceTime(60_000)
   scanner.openSettings()
   expect(radio.prompts).toEqual([['ACCESS_FINE_LOCATION']])
   expect(Linking.sendIntent).toHaveBeenLastCalledWith('android.settings.LOCATION_SOURCE_SETTINGS')
   radio.isLocationOff = false
-  await pass(10_000)
-  expect(obstacles).toEqual(['locationOff', null])
+  await advanceTime(10_000)
+  expect(unavailableReasons).toEqual(['locationOff', null])
   expect(isHearing()).toBe(true)
 })
 
 test.each([
-  ['android', 'Unsupported', { bluetoothState: 'off', obstacle: 'unsupported' }],
-  ['ios', 'Unauthorized', { bluetoothState: 'denied', obstacle: 'bluetoothDenied' }],
+  ['android', 'Unsupported', { bluetoothState: 'off', unavailableReason: 'unsupported' }],
+  ['ios', 'Unauthorized', { bluetoothState: 'denied', unavailableReason: 'bluetoothDenied' }],
 ])('on %s, a radio that is %s is named and never scanned', async (os, state, expected) => {
   await start({ os, state })
   expect(scanner).toMatchObject(expected)

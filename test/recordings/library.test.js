@@ -16,7 +16,7 @@ import {
 } from '../../src/redux'
 import { phone } from '../fakes/phone'
 import { installDatabase, openDatabaseAsync, query } from '../fakes/sqlite'
-import { launch, pass } from '../support/launch'
+import { launchApp, advanceTime } from '../support/launch'
 
 const VERSION_1 = fs.readFileSync(require.resolve('../fixtures/library-v1.sql'), 'utf8')
 
@@ -25,9 +25,9 @@ const tagNames = (app) => selectTags(app.getState()).map(({ name }) => name)
 describe('the database', () => {
   test('of version 1 opens whole', async () => {
     installDatabase().exec(VERSION_1)
-    const app = await launch()
-    const timeline = await app.timeline()
-    expect(app.recordings()).toMatchObject([
+    const app = await launchApp()
+    const timeline = await app.readTimeline()
+    expect(app.getRecordings()).toMatchObject([
       { title: 'Final', finalLeft: 15, swapped: true, nudgeMs: -150, tagIds: [1] },
     ])
     expect(tagNames(app)).toEqual(['Épée'])
@@ -46,9 +46,9 @@ describe('the database', () => {
   ])('that is %s is left untouched, and the repeater works', async (status, install) => {
     install()
     const before = phone.database.export()
-    const app = await launch()
+    const app = await launchApp()
     app.hall.addBox({ strip: 2 })
-    await pass(300)
+    await advanceTime(300)
     expect(selectLibraryStatus(app.getState())).toBe(status)
     expect(Buffer.compare(phone.database.export(), before)).toBe(0)
     expect(selectListedIds(app.getState())).toEqual(['SkF:2'])
@@ -65,14 +65,14 @@ describe('the database', () => {
   })
 
   test('keeps a write that overlaps a failing one', async () => {
-    const app = await launch()
-    const { id } = await app.film()
+    const app = await launchApp()
+    const { id } = await app.recordClip()
     phone.failing.sql = /UPDATE/
     const writes = [editRecording(id, { title: 'Semi' }), tagRecording(id, 'pools')]
     expect(await Promise.all(writes.map(app.dispatch))).toEqual([false, true])
-    expect(app.toast()).toBe('writeFailed')
-    expect(app.recordings()[0].title).toBe('Semi')
-    expect(tagNames(await launch())).toEqual(['pools'])
+    expect(app.getToast()).toBe('writeFailed')
+    expect(app.getRecordings()[0].title).toBe('Semi')
+    expect(tagNames(await launchApp())).toEqual(['pools'])
   })
 })
 
@@ -81,14 +81,14 @@ describe('with three recordings', () => {
   let ids
 
   beforeEach(async () => {
-    app = await launch()
+    app = await launchApp()
     ids = []
     for (const [strip, title, ...tags] of [
       [1, 'Zoé’s final', 'Épée', 'regionals'],
       [3, '100% "attack"', 'pool 1', 'regionals'],
       [3, 'warm_up'],
     ]) {
-      const { id } = await app.film(`SkF:${strip}`)
+      const { id } = await app.recordClip(`SkF:${strip}`)
       await app.dispatch(editRecording(id, { title }))
       for (const tag of tags) await app.dispatch(tagRecording(id, tag))
       ids.push(id)
@@ -134,13 +134,13 @@ describe('with three recordings', () => {
     for (const name of ['épée', ' ÉPÉE ', 'epee', 'e\u0301pe\u0301e'])
       await app.dispatch(tagRecording(ids[2], name))
     expect(tagNames(app)).toEqual(['Épée', 'pool 1', 'regionals'])
-    expect(app.recordings()[0].tagIds).toHaveLength(1)
+    expect(app.getRecordings()[0].tagIds).toHaveLength(1)
   })
 
   test('a deleted tag comes off its recordings', async () => {
     await app.dispatch(deleteTag(selectTags(app.getState())[2].id))
     expect(find('regionals')).toEqual([])
-    expect((await launch()).recordings()).toEqual(app.recordings())
+    expect((await launchApp()).getRecordings()).toEqual(app.getRecordings())
   })
 
   test.each([
@@ -150,10 +150,10 @@ describe('with three recordings', () => {
   ])('a delete that fails at %s leaves only the tags', async (name, failing) => {
     phone.failing = failing
     for (const id of ids) await app.dispatch(deleteRecording(id))
-    expect(app.recordings()).toEqual([])
+    expect(app.getRecordings()).toEqual([])
     phone.failing = {}
-    app = await launch()
-    expect(app.recordings()).toEqual([])
+    app = await launchApp()
+    expect(app.getRecordings()).toEqual([])
     expect(phone.paths()).toEqual([])
     expect(query('SELECT id FROM TimelineEvent UNION SELECT tagId FROM RecordingTag')).toEqual([])
     expect(tagNames(app)).toHaveLength(3)
@@ -162,27 +162,27 @@ describe('with three recordings', () => {
 
 describe('sharing', () => {
   test('sends one copy under a readable name, and clears it away later', async () => {
-    const app = await launch()
+    const app = await launchApp()
     app.hall.addBox({ strip: 4, leftScore: 15, rightScore: 12 })
-    const recording = { ...(await app.film('SkF:4')), title: '../Zoé: final?' }
+    const recording = { ...(await app.recordClip('SkF:4')), title: '../Zoé: final?' }
     app.dispatch(shareVideo(recording))
     app.dispatch(shareVideo(recording))
-    await pass(3000)
+    await advanceTime(3000)
     expect(phone.shared).toMatchObject([
       { name: 'Zoé final 2027-03-06 15-12.mov', mimeType: 'video/quicktime', durationMs: 3800 },
     ])
-    expect(app.toast()).toBeUndefined()
+    expect(app.getToast()).toBeUndefined()
 
     jest.setSystemTime(new Date('2027-03-07'))
-    await launch()
+    await launchApp()
     expect(phone.paths()).toEqual(['documents/recordings/id.jpg', 'documents/recordings/id.mov'])
   })
 
   test('writes subtitles that follow the swap and the nudge', async () => {
     installDatabase().exec(VERSION_1)
-    const app = await launch()
-    app.dispatch(shareSubtitles(app.recordings()[0]))
-    await pass(100)
+    const app = await launchApp()
+    app.dispatch(shareSubtitles(app.getRecordings()[0]))
+    await advanceTime(100)
     expect(phone.shared[0].name).toMatch(/^Final 2027-01-0\d 12-15\.srt$/)
     expect(phone.shared[0].text.split('\n\n')).toEqual([
       '1\n00:00:00,000 --> 00:00:03,850\n12–14',

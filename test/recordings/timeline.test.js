@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { formatScore } from '../../src/boxes'
 import { unpackState } from '../../src/recordings/timeline/storedState'
-import { DARK, OFF, ON, readingOf, rowsOf, score, timelineOf } from '../support/timelines'
+import { DARK, OFF, ON, createReading, rowsOf, score, timelineOf } from '../support/timelines'
 
 function spell(stops) {
   return stops.map(({ tMs, touches, score }) =>
@@ -67,7 +67,7 @@ describe('writing', () => {
       fc.property(steps, (gaps) => {
         let at = 0
         const state = {}
-        const sent = gaps.map(([, changes]) => readingOf(Object.assign(state, changes)))
+        const sent = gaps.map(([, changes]) => createReading(Object.assign(state, changes)))
         const rows = rowsOf(gaps.map(([gapMs, changes]) => [(at += gapMs), changes]))
         const stored = rows.map(([, , json]) => unpackState(json))
 

@@ -12,10 +12,10 @@ import {
 import { nativeCamera } from '../fakes/camera'
 import { phone } from '../fakes/phone'
 
-export const pass = (ms) => jest.advanceTimersByTimeAsync(ms)
+export const advanceTime = (ms) => jest.advanceTimersByTimeAsync(ms)
 
 /** A fresh process on the same phone: the real adapters, in a simulated hall. */
-export function newProcess() {
+export function createProcess() {
   phone.killApp()
   const hall = createHall()
   const device = { ...storageAdapters, camera, files, screen, sharing, videos }
@@ -23,38 +23,38 @@ export function newProcess() {
 }
 
 /** Starts the app without its screens. */
-export async function launch() {
-  const { hall, core } = newProcess()
+export async function launchApp() {
+  const { hall, core } = createProcess()
   const { dispatch, getState } = core.store
-  await pass(100)
+  await advanceTime(100)
   dispatch(openLibrary())
   dispatch(startListening())
-  await pass(1000)
+  await advanceTime(1000)
 
   const app = {
     ...core,
     hall,
     dispatch,
     getState,
-    toast: () => getState().toast?.message,
-    recordings: () => selectRecordings(getState()),
-    timeline: () => core.services.library.readTimeline(app.recordings()[0].id),
+    getToast: () => getState().toast?.message,
+    getRecordings: () => selectRecordings(getState()),
+    readTimeline: () => core.services.library.readTimeline(app.getRecordings()[0].id),
 
-    start(boxId = null) {
+    startRecording(boxId = null) {
       dispatch(recorderOpened(boxId))
       return dispatch(recordBout(nativeCamera, 16 / 9))
     },
 
-    async stop() {
+    async stopRecording() {
       dispatch(stopRecording())
-      await pass(2000)
+      await advanceTime(2000)
     },
 
-    async film(boxId) {
-      app.start(boxId)
-      await pass(5000)
-      await app.stop()
-      return app.recordings()[0]
+    async recordClip(boxId) {
+      app.startRecording(boxId)
+      await advanceTime(5000)
+      await app.stopRecording()
+      return app.getRecordings()[0]
     },
   }
   return app

@@ -44,7 +44,7 @@ export function listen({
   heard.feed.listenTo(scanner)
   scanner.start()
 
-  /** Lets time pass while these boxes each send ten adverts a second. */
+  /** Lets time advanceTime while these boxes each send ten adverts a second. */
   heard.during = (ms, ...boxes) => {
     const packets = boxes.map(packet)
     for (let at = 0; at < ms; at += 100) {

@@ -1,6 +1,6 @@
 import { createRandom } from '../../dev/hall/random'
 import { createSimulatedBox } from '../../dev/hall/simulatedBox'
-import { launch, pass } from './launch'
+import { launchApp, advanceTime } from './launch'
 
 const BOUT_MS = 15 * 60_000
 const CAMERA_DELAY_MS = 1200
@@ -12,7 +12,7 @@ const ADVERT_INTERVAL_MS = 100
  */
 export async function measureSync(seed) {
   const random = createRandom(seed)
-  const app = await launch()
+  const app = await launchApp()
   const box = createSimulatedBox({ strip: 1, address: 'A' })
   const hitTimes = []
   const arrivalTimes = []
@@ -30,7 +30,7 @@ export async function measureSync(seed) {
 
   box.play(exchanges())
   app.hall.advertise(box.packet())
-  app.start('SkF:1')
+  app.startRecording('SkF:1')
   for (let at = 0; at < BOUT_MS; at += ADVERT_INTERVAL_MS) {
     const travelMs = random.between(0, 15)
     box.advanceTo(at)
@@ -39,11 +39,11 @@ export async function measureSync(seed) {
       app.hall.advertise(box.packet())
       if (box.state.hitLeft) arrivalTimes[hitTimes.length - 1] ??= at + travelMs
     }
-    await pass(ADVERT_INTERVAL_MS - travelMs)
+    await advanceTime(ADVERT_INTERVAL_MS - travelMs)
   }
-  await app.stop()
+  await app.stopRecording()
 
-  const { touchStops } = await app.timeline()
+  const { touchStops } = await app.readTimeline()
   const errorsOf = (times) =>
     hitTimes.map((hitMs, index) => Math.abs(times[index] - (hitMs - CAMERA_DELAY_MS)))
   return { stored: errorsOf(touchStops.map(({ tMs }) => tMs)), plain: errorsOf(arrivalTimes) }

@@ -12,7 +12,7 @@ export function score(leftScore, rightScore) {
   return { leftScore, rightScore }
 }
 
-export function readingOf(state) {
+export function createReading(state) {
   return decodeAdvert(toByteArray(encodeAdvert(state)))
 }
 
@@ -21,7 +21,7 @@ export function rowsOf(script) {
   const writer = createTimelineWriter(0)
   const state = {}
   const rows = script.flatMap(([at, changes]) => {
-    const reading = readingOf(Object.assign(state, changes))
+    const reading = createReading(Object.assign(state, changes))
     writer.hear({ at, bout: changes && reading, reading })
     return writer.take(at)
   })

@@ -7,9 +7,9 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { shallowEqual, useSelector } from 'react-redux'
-import { FADED_OPACITY, LOST_AFTER_MS, opacityAfter } from '../../boxes'
+import { FADED_OPACITY, LOST_AFTER_MS, getOpacity } from '../../boxes'
 import { selectBox } from '../../redux'
-import { now } from '../../time'
+import { getTimestampMs } from '../../clock'
 
 // The fade tells how long a box has been silent and nothing moves, so reduced motion keeps it.
 const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never }
@@ -23,12 +23,12 @@ function selectPresence(state, boxId) {
 const PresenceFade = ({ boxId, lostOpacity = FADED_OPACITY, style, ...viewProps }) => {
   const box = useSelector((state) => selectPresence(state, boxId), shallowEqual)
   const opacity = useSharedValue(
-    box.presence === 'lost' ? lostOpacity : opacityAfter(0, box.sleeping),
+    box.presence === 'lost' ? lostOpacity : getOpacity(0, box.sleeping),
   )
 
   useEffect(() => {
-    const silentMs = box.presence === 'fading' ? now() - box.silentSince : 0
-    opacity.set(box.presence === 'lost' ? lostOpacity : opacityAfter(silentMs, box.sleeping))
+    const silentMs = box.presence === 'fading' ? getTimestampMs() - box.silentSince : 0
+    opacity.set(box.presence === 'lost' ? lostOpacity : getOpacity(silentMs, box.sleeping))
     if (box.presence !== 'fading') return
     const duration = Math.max(LOST_AFTER_MS - silentMs, 0)
     opacity.set(withTiming(FADED_OPACITY, { ...STEADY, duration }))

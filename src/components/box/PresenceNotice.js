@@ -5,12 +5,13 @@ import { useSelector } from 'react-redux'
 import { usePolled } from '../../hooks'
 import { selectBox } from '../../redux'
 import { RADIUS, themedStyles } from '../../theme'
-import { MINUTE, now, SECOND } from '../../time'
+import { getTimestampMs } from '../../clock'
+import { MINUTE, SECOND } from '../../time'
 
 const LastHeard = ({ boxId }) => {
   const { t } = useTranslation()
   const silentSince = useSelector((state) => selectBox(state, boxId).silentSince)
-  const silentMs = usePolled(now) - silentSince
+  const silentMs = usePolled(getTimestampMs) - silentSince
 
   if (silentSince === null) return t('box.heard.never')
   if (silentMs < MINUTE) return t('box.heard.seconds', { value: Math.floor(silentMs / SECOND) })

@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useServices } from '../../hooks'
-import { selectObstacle } from '../../redux'
+import { selectUnavailableReason } from '../../redux'
 import Notice from '../layout/Notice'
 
 /** Says what keeps the radio from hearing, if anything does. */
 const RadioBanner = () => {
   const { t } = useTranslation()
   const { scanner } = useServices()
-  const obstacle = useSelector(selectObstacle)
+  const unavailableReason = useSelector(selectUnavailableReason)
 
-  if (!obstacle) return null
+  if (!unavailableReason) return null
   const openSettings = { label: t('common.openSettings'), onPress: scanner.openSettings }
   return (
     <Notice
       role="alert"
-      icon={obstacle.startsWith('location') ? 'map-marker-off' : 'bluetooth-off'}
-      text={t(`radio.${obstacle}`)}
-      action={obstacle === 'unsupported' ? null : openSettings}
+      icon={unavailableReason.startsWith('location') ? 'map-marker-off' : 'bluetooth-off'}
+      text={t(`radio.${unavailableReason}`)}
+      action={unavailableReason === 'unsupported' ? null : openSettings}
     />
   )
 }

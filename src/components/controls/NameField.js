@@ -5,12 +5,12 @@ import { countCharacters } from '../../text'
 import { RADIUS } from '../../theme'
 import Icon from './Icon'
 
-/** An outlined input with its count, and its `problem` or else its `warning`, below. */
-const NameField = ({ label, value, maxLength, problem, warning, ...inputProps }) => {
+/** An outlined input with its count, and its `errorCode` or else its `warning`, below. */
+const NameField = ({ label, value, maxLength, errorCode, warning, ...inputProps }) => {
   const { t } = useTranslation()
   const { colors, dark } = useTheme()
-  const note = problem ? t(`common.name.${problem}`, { max: maxLength }) : warning
-  const color = problem ? colors.error : colors.warning
+  const note = errorCode ? t(`common.name.${errorCode}`, { max: maxLength }) : warning
+  const color = errorCode ? colors.error : colors.warning
 
   return (
     <View>
@@ -19,7 +19,7 @@ const NameField = ({ label, value, maxLength, problem, warning, ...inputProps })
         label={label}
         aria-label={label}
         value={value}
-        error={Boolean(problem)}
+        error={Boolean(errorCode)}
         autoCorrect={false}
         returnKeyType="done"
         keyboardAppearance={dark ? 'dark' : 'light'}

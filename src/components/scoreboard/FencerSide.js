@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { FIELDS, includesSide, lightOf } from '../../boxes'
+import { FIELDS, includesSide, getLight } from '../../boxes'
 import { themedStyles, typefaces } from '../../theme'
 import FittedText from './FittedText'
 import HitTime from './HitTime'
@@ -15,7 +15,7 @@ export function fencerOf(bout, side) {
   const triangle = bout.priority ? 'priority' : 'scoredLast'
   return {
     side,
-    light: lightOf(bout, side),
+    light: getLight(bout, side),
     hitKind: bout[fields.hit]?.kind,
     hitMs: bout[fields.hit]?.ms,
     score: bout[fields.score],

@@ -1,5 +1,5 @@
 import { useMemo } from 'react'
-import { clockPhase, sideInPicture, SIDES } from '../../boxes'
+import { getClockPhase, getDisplaySide, SIDES } from '../../boxes'
 import Clock from './Clock'
 import FencerSide, { fencerOf } from './FencerSide'
 import { Housing } from './Lamp'
@@ -20,13 +20,13 @@ const Scoreboard = ({ bout, width, height, layOut = boardLayout, swapped = false
       {layout.housing && <Housing frame={layout.housing} />}
       {layout.middle.divider && <ScoreDivider frame={layout.middle.divider} />}
       {SIDES.map((side) => {
-        const standsOn = sideInPicture(side, swapped)
+        const standsOn = getDisplaySide(side, swapped)
         const fencer = fencerOf(bout, side)
         return <FencerSide key={side} frames={layout[standsOn]} standsOn={standsOn} {...fencer} />
       })}
       <Clock
         frames={layout.middle}
-        phase={clockPhase(bout)}
+        phase={getClockPhase(bout)}
         period={bout.period}
         clockMs={bout.clockMs}
         passivityMs={bout.passivityMs}

@@ -2,42 +2,42 @@ import { AppState } from 'react-native'
 import { BleErrorCode, BleManager, State } from 'react-native-ble-plx'
 import { createBoxScanner } from '../../boxes'
 import { createLastingScan } from './lastingScan'
-import { findRefusal, openSettingsFor, requestPermissions } from './permissions'
+import { findPermissionError, openSettingsFor, requestPermissions } from './permissions'
 
 // Unknown and Resetting are missing on purpose: they mean wait, with no scan and no banner.
-const OBSTACLE_BY_RADIO_STATE = {
+const REASON_BY_RADIO_STATE = {
   [State.PoweredOff]: 'poweredOff',
   [State.Unauthorized]: 'bluetoothDenied',
   [State.Unsupported]: 'unsupported',
 }
 
-const OBSTACLE_BY_ERROR_CODE = {
+const REASON_BY_ERROR_CODE = {
   [BleErrorCode.BluetoothPoweredOff]: 'poweredOff',
   [BleErrorCode.BluetoothUnauthorized]: 'bluetoothDenied',
   [BleErrorCode.BluetoothUnsupported]: 'unsupported',
   [BleErrorCode.LocationServicesDisabled]: 'locationOff',
 }
 
-function driveRadio({ reportPacket, reportObstacle }) {
+function driveRadio({ reportPacket, reportUnavailableReason }) {
   let manager = null
   let scan = null
   let subscriptions = []
   let radioState = State.Unknown
-  let refusal = null
+  let permissionError = null
   let scanErrorCode = null
   let isAsking = false
 
-  function findObstacle() {
-    const ofRadio = OBSTACLE_BY_RADIO_STATE[radioState]
+  function findUnavailableReason() {
+    const ofRadio = REASON_BY_RADIO_STATE[radioState]
     if (ofRadio === 'unsupported') return ofRadio
-    return refusal ?? ofRadio ?? OBSTACLE_BY_ERROR_CODE[scanErrorCode] ?? null
+    return permissionError ?? ofRadio ?? REASON_BY_ERROR_CODE[scanErrorCode] ?? null
   }
 
   function update() {
     // An unfiltered scan hears nothing in the background, and may not come back from there.
     const isListening = subscriptions.length > 0 && AppState.currentState !== 'background'
-    scan?.setWanted(isListening && !isAsking && !refusal && radioState === State.PoweredOn)
-    reportObstacle(findObstacle())
+    scan?.setWanted(isListening && !isAsking && !permissionError && radioState === State.PoweredOn)
+    reportUnavailableReason(findUnavailableReason())
   }
 
   function onDevice({ id, localName, rssi, manufacturerData }) {
@@ -59,7 +59,7 @@ function driveRadio({ reportPacket, reportObstacle }) {
   // A permission prompt flips the app state, so asking from here would loop.
   async function onAppState(appState) {
     if (appState !== 'active' || isAsking) return update()
-    refusal = await findRefusal()
+    permissionError = await findPermissionError()
     onRadioState(await manager.state())
   }
 
@@ -69,7 +69,7 @@ function driveRadio({ reportPacket, reportObstacle }) {
     try {
       await requestPermissions()
     } finally {
-      refusal = await findRefusal()
+      permissionError = await findPermissionError()
       isAsking = false
       update()
     }
@@ -92,7 +92,7 @@ function driveRadio({ reportPacket, reportObstacle }) {
       update()
     },
     retry: askPermission,
-    openSettings: () => openSettingsFor(findObstacle()),
+    openSettings: () => openSettingsFor(findUnavailableReason()),
   }
 }
 

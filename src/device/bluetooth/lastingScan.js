@@ -1,5 +1,6 @@
 import { ScanMode } from 'react-native-ble-plx'
-import { MINUTE, now, SECOND } from '../../time'
+import { getTimestampMs } from '../../clock'
+import { MINUTE, SECOND } from '../../time'
 
 // The defaults silence idle boxes on iOS and leave gaps of seconds on Android.
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency }
@@ -45,11 +46,13 @@ export function createLastingScan(manager, { onDevice, onOutcome }) {
   }
 
   function startScan() {
-    recentStarts = recentStarts.filter((startedAt) => now() - startedAt < STARTS_WINDOW_MS)
+    recentStarts = recentStarts.filter(
+      (startedAt) => getTimestampMs() - startedAt < STARTS_WINDOW_MS,
+    )
     if (recentStarts.length >= MAX_STARTS) {
-      return after(recentStarts[0] + STARTS_WINDOW_MS - now(), startScan)
+      return after(recentStarts[0] + STARTS_WINDOW_MS - getTimestampMs(), startScan)
     }
-    recentStarts.push(now())
+    recentStarts.push(getTimestampMs())
     after(PROVEN_AFTER_MS, prove)
     // A start with no stop before it leaks the earlier listener, even after an error.
     stopScan()

@@ -1,11 +1,11 @@
-import { now } from '../../time'
+import { getTimestampMs } from '../../clock'
 import { ensureDraft, updateRecording } from '../storage/recordingRows'
 import { appendRows } from '../storage/timelineRows'
 import { createTimelineWriter } from '../timeline/writer'
 
 /** Keeps a draft and its timeline in the database as the bout goes, so that a crash loses neither. */
 export function openJournal({ library, feed }, draft) {
-  const startedAt = now()
+  const startedAt = getTimestampMs()
   const writer = createTimelineWriter(startedAt)
   const unfollow = draft.boxId ? feed.follow(draft.boxId, writer.hear) : null
   let stoppedMs = null
@@ -14,7 +14,9 @@ export function openJournal({ library, feed }, draft) {
   let flushing = Promise.resolve()
 
   async function write() {
-    unsavedRows = unsavedRows.concat(stoppedMs === null ? writer.take(now()) : writer.take())
+    unsavedRows = unsavedRows.concat(
+      stoppedMs === null ? writer.take(getTimestampMs()) : writer.take(),
+    )
     if (isSaved && unsavedRows.length === 0 && stoppedMs === null) return true
     try {
       await library.transact(async (db) => {
@@ -39,7 +41,7 @@ export function openJournal({ library, feed }, draft) {
   /** Ends the timeline now, and returns how long after the start that is. */
   function close() {
     unfollow?.()
-    stoppedMs = Math.round(now() - startedAt)
+    stoppedMs = Math.round(getTimestampMs() - startedAt)
     flush()
     return stoppedMs
   }

@@ -9,7 +9,7 @@ const NON_EMPTY_CAPTURE_MS = 3 * SECOND
 
 /** Resolves to the draft's `{ durationMs, stoppedMs }`, or to null if the video is unplayable. */
 async function measureVideoTiming({ files, videos }, { videoUri, stoppedMs }, hasCameraSucceeded) {
-  const durationMs = await videos.durationOf(files.uriOf(videoUri)).catch(() => 0)
+  const durationMs = await videos.readDuration(files.getUri(videoUri)).catch(() => 0)
   if (durationMs) return { durationMs, stoppedMs }
   if (!hasCameraSucceeded || stoppedMs < NON_EMPTY_CAPTURE_MS) return null
   // With `stoppedMs` as the fallback duration, their difference is not the camera delay.
@@ -45,7 +45,7 @@ export function createRecorder({ library, feed }) {
    * Either can be null. It never rejects.
    */
   async function record({ camera, details, onSaving }) {
-    const draft = { ...details, id: library.newId(), startedAt: new Date().toISOString() }
+    const draft = { ...details, id: library.createId(), startedAt: new Date().toISOString() }
     const journal = openJournal({ library, feed }, draft)
     const take = startTake(camera)
     let earlyEnd = null

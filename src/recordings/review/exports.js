@@ -1,6 +1,6 @@
 import { DateTime, Duration } from 'luxon'
 import { formatScore } from '../../boxes'
-import { tidy } from '../../text'
+import { normalizeText } from '../../text'
 import { SECOND } from '../../time'
 import { nudgeStops } from './jumps'
 
@@ -10,20 +10,20 @@ const MAX_NAME_CHARACTERS = 50
 const UNSAFE_IN_FILE_NAMES = /[\\/:*?"<>|#%[\]{}^`\x00-\x1f]/g
 
 /** The final score as the picture shows it, or null for a recording with no box. */
-export function finalScoreOf({ finalLeft, finalRight, swapped }) {
+export function formatFinalScore({ finalLeft, finalRight, swapped }) {
   if (finalLeft === null) return null
   return formatScore({ leftScore: finalLeft, rightScore: finalRight }, swapped)
 }
 
 /** "Final 2027-01-07 15-12.mp4" */
-export function exportName(recording, extension) {
+export function getExportFileName(recording, extension) {
   const safeTitle = [...recording.title.replace(UNSAFE_IN_FILE_NAMES, ' ')]
   const parts = [
     safeTitle.slice(0, MAX_NAME_CHARACTERS).join(''),
     DateTime.fromISO(recording.startedAt).toISODate(),
-    finalScoreOf(recording)?.replace('–', '-'),
+    formatFinalScore(recording)?.replace('–', '-'),
   ]
-  return `${tidy(parts.join(' ')).replace(/^[. ]+/, '')}.${extension}`
+  return `${normalizeText(parts.join(' ')).replace(/^[. ]+/, '')}.${extension}`
 }
 
 function subtitleTime(ms) {

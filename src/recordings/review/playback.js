@@ -1,5 +1,6 @@
 import { createEmitter } from '../../emitter'
-import { now, SECOND } from '../../time'
+import { getTimestampMs } from '../../clock'
+import { SECOND } from '../../time'
 
 export const SPEEDS = [1, 0.5, 0.25]
 
@@ -21,7 +22,7 @@ export function createPlayback(player, durationMs) {
   // Seeks are asynchronous. Until one lands, its target is the position, so quick presses add up.
   function isStale(reportedMs) {
     if (soughtAt === null) return false
-    const sinceMs = now() - soughtAt
+    const sinceMs = getTimestampMs() - soughtAt
     const aheadMs = reportedMs - state.positionMs
     const hasLanded = aheadMs > -1 && aheadMs <= sinceMs * state.speed + FRAME_MS
     return !state.isPlaying || !(hasLanded || sinceMs > SEEK_TIMEOUT_MS)
@@ -41,7 +42,7 @@ export function createPlayback(player, durationMs) {
 
   function seek(ms) {
     const positionMs = Math.min(Math.max(ms, 0), durationMs)
-    soughtAt = now()
+    soughtAt = getTimestampMs()
     player.currentTime = positionMs / SECOND
     set({ positionMs })
   }

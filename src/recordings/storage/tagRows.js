@@ -1,4 +1,4 @@
-import { fold, tidy } from '../../text'
+import { foldText, normalizeText } from '../../text'
 
 export const MAX_TAG_LENGTH = 24
 
@@ -9,12 +9,12 @@ export function readTags(db) {
 /** Reuses the tag whose name differs only in case, accents or spaces. */
 export async function linkTag(db, recordingId, name) {
   await db.runAsync('INSERT OR IGNORE INTO Tag (name, foldedName) VALUES (?, ?)', [
-    tidy(name),
-    fold(name),
+    normalizeText(name),
+    foldText(name),
   ])
   await db.runAsync(
     'INSERT OR IGNORE INTO RecordingTag SELECT ?, id FROM Tag WHERE foldedName = ?',
-    [recordingId, fold(name)],
+    [recordingId, foldText(name)],
   )
 }
 

@@ -1,8 +1,15 @@
-import { changedScoreSide, FIELDS, isCleared, SIDES, topScore, totalScore } from '../../boxes'
+import {
+  getChangedScoreSide,
+  FIELDS,
+  isCleared,
+  SIDES,
+  getTopScore,
+  getTotalScore,
+} from '../../boxes'
 
 function startsAnotherBout(before, after) {
   // A clear that happened out of range shows only as a score that has collapsed.
-  const hasCollapsed = totalScore(before) - totalScore(after) > 2
+  const hasCollapsed = getTotalScore(before) - getTotalScore(after) > 2
   return isCleared(before, after) || hasCollapsed
 }
 
@@ -29,9 +36,9 @@ function createSheet(result, firstRowIndex) {
 
 /** True if the change restores the score of the sheet before the last clear. */
 function isClearUndone(sheets, { before, after }) {
-  if (sheets.length < 2 || totalScore(before) > 0) return false
-  const isFirstPoint = topScore(after) === 1 && sheets.at(-1).hasOnTargetLight
-  return !isFirstPoint && !changedScoreSide(sheets.at(-2).result, after)
+  if (sheets.length < 2 || getTotalScore(before) > 0) return false
+  const isFirstPoint = getTopScore(after) === 1 && sheets.at(-1).hasOnTargetLight
+  return !isFirstPoint && !getChangedScoreSide(sheets.at(-2).result, after)
 }
 
 /**
@@ -43,7 +50,7 @@ export function keepScoresheets(firstBout, changes) {
   for (const change of changes) {
     const { before, after } = change
     if (after.lights.leftOn || after.lights.rightOn) sheets.at(-1).hasOnTargetLight = true
-    if (!changedScoreSide(before, after)) continue
+    if (!getChangedScoreSide(before, after)) continue
     if (isClearUndone(sheets, change)) sheets.pop()
     else if (startsAnotherBout(before, after)) sheets.push(createSheet(after, change.rowIndex))
     else enter(sheets.at(-1), change)

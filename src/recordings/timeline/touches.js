@@ -1,4 +1,4 @@
-import { FIELDS, isCleared, risenLight, SIDES } from '../../boxes'
+import { FIELDS, isCleared, getRisenLight, SIDES } from '../../boxes'
 import { SECOND } from '../../time'
 
 export const ONE_ACTION_MS = SECOND
@@ -20,7 +20,7 @@ function scoreChangeKind(before, after, side) {
 /** Every light that rose and every score that changed, as `{ side, kind }`. */
 export function touchesBetween(before, after) {
   return SIDES.flatMap((side) =>
-    [risenLight(before, after, side), scoreChangeKind(before, after, side)]
+    [getRisenLight(before, after, side), scoreChangeKind(before, after, side)]
       .filter(Boolean)
       .map((kind) => ({ side, kind })),
   )

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal'
-import { FIELDS, MAX_HIT_MS, risenLight, SIDES } from '../../boxes'
+import { FIELDS, MAX_HIT_MS, getRisenLight, SIDES } from '../../boxes'
 import { SECOND } from '../../time'
 import { packState } from './storedState'
 import { touchesBetween } from './touches'
@@ -52,7 +52,7 @@ export function createTimelineWriter(startedAt) {
     /** Takes a change from the feed. A light goes in at the moment of its hit. */
     hear({ at, bout, reading }) {
       if (bout && lastHeardBout) {
-        SIDES.filter((side) => risenLight(lastHeardBout, bout, side))
+        SIDES.filter((side) => getRisenLight(lastHeardBout, bout, side))
           .map((side) => ({ side, hitAt: at - reading[FIELDS[side].hit].ms }))
           .sort((a, b) => a.hitAt - b.hitAt)
           .forEach(({ side, hitAt }) => add(hitAt, withLightOf(bout, side, lastHeardBout)))

@@ -20,7 +20,7 @@ const BoxSettingsScreen = ({ navigation }) => {
   const name = useBoxName(boxId)
   const hasProfile = useSelector((state) => Boolean(selectProfile(state, boxId)))
   const othersWatched = useSelector(selectWatchedIds).filter((id) => id !== boxId).length
-  const { values, problem, isDuplicate, isDirty, edit, save } = useProfileForm(boxId)
+  const { values, errorCode, isDuplicate, isDirty, edit, save } = useProfileForm(boxId)
   const [dialog, setDialog] = useState(null)
   const isDone = useRef(false)
 
@@ -45,7 +45,7 @@ const BoxSettingsScreen = ({ navigation }) => {
               value={values.label}
               onChangeText={(label) => edit({ label })}
               maxLength={MAX_LABEL_LENGTH}
-              problem={problem}
+              errorCode={errorCode}
               warning={isDuplicate ? t('boxSettings.duplicate') : null}
             />
             <ColourPicker chosen={values.colour} onChoose={(colour) => edit({ colour })} />
@@ -63,7 +63,7 @@ const BoxSettingsScreen = ({ navigation }) => {
             <ActionButton
               mode="contained"
               label={t('common.save')}
-              disabled={Boolean(problem)}
+              disabled={Boolean(errorCode)}
               onPress={() => leaveAfter(save)}
             />
             {hasProfile && (

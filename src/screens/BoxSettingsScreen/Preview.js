@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { BoxTile, Measured, PresenceFade } from '../../components'
 import { useBoxSummary } from '../../hooks'
-import { tidy } from '../../text'
+import { normalizeText } from '../../text'
 
 /** The box's live tile, with the label and colour that are being tried. */
 const Preview = ({ boxId, label, colour }) => {
   const { name, weapon, presence, status, sentence } = useBoxSummary(boxId)
-  const looks = { name: tidy(label) || name, colour, weapon, tag: status }
+  const looks = { name: normalizeText(label) || name, colour, weapon, tag: status }
 
   return (
     <View accessible role="img" aria-label={sentence} style={styles.preview}>

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
-import { MAX_LABEL_LENGTH, stripNumberOf } from '../../boxes'
-import { boxName } from '../../i18n'
+import { MAX_LABEL_LENGTH, getStripNumber } from '../../boxes'
+import { getBoxName } from '../../i18n'
 import {
   checkRoomToWatch,
   saveProfile,
@@ -12,7 +12,7 @@ import {
   selectListedIds,
   selectProfiles,
 } from '../../redux'
-import { fold, nameProblem, tidy } from '../../text'
+import { foldText, validateName, normalizeText } from '../../text'
 
 /** A box's profile as it is being edited. Only the fields that the user touched are held here. */
 export default function useProfileForm(boxId) {
@@ -23,7 +23,7 @@ export default function useProfileForm(boxId) {
   const colourOnWatch = useSelector((state) => selectColourOnWatch(state, boxId))
   const [edits, setEdits] = useState({})
 
-  const ownName = stripNumberOf(boxId) === null ? '' : boxName(t, boxId)
+  const ownName = getStripNumber(boxId) === null ? '' : getBoxName(t, boxId)
   const saved = {
     label: profiles[boxId]?.stripLabel ?? ownName,
     colour: useSelector((state) => selectBoxColour(state, boxId)),
@@ -34,14 +34,16 @@ export default function useProfileForm(boxId) {
   const isRelabelled = values.label !== saved.label
 
   const isDuplicate = [...listedIds, ...Object.keys(profiles)].some(
-    (id) => id !== boxId && fold(boxName(t, id, profiles[id]?.stripLabel)) === fold(values.label),
+    (id) =>
+      id !== boxId &&
+      foldText(getBoxName(t, id, profiles[id]?.stripLabel)) === foldText(values.label),
   )
 
   return {
     values,
     isDuplicate,
     isDirty: !shallowEqual(values, saved),
-    problem: isRelabelled ? nameProblem(values.label, MAX_LABEL_LENGTH) : null,
+    errorCode: isRelabelled ? validateName(values.label, MAX_LABEL_LENGTH) : null,
 
     edit(changes) {
       if (changes.watched && !dispatch(checkRoomToWatch(boxId))) return
@@ -50,7 +52,9 @@ export default function useProfileForm(boxId) {
 
     save() {
       const { label, ...rest } = values
-      dispatch(saveProfile(boxId, isRelabelled ? { ...rest, stripLabel: tidy(label) } : rest))
+      dispatch(
+        saveProfile(boxId, isRelabelled ? { ...rest, stripLabel: normalizeText(label) } : rest),
+      )
     },
   }
 }

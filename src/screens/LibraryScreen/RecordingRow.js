@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux'
 import { Icon } from '../../components'
 import { useServices } from '../../hooks'
 import { describeMoment } from '../../i18n'
-import { finalScoreOf } from '../../recordings'
+import { formatFinalScore } from '../../recordings'
 import { selectTagsById } from '../../redux'
 import { centred, dividedRow, GUTTER, row, themedStyles, typefaces } from '../../theme'
 import { formatDuration } from '../../time'
@@ -22,7 +22,7 @@ const Thumbnail = ({ name }) => {
       <Icon name="fencing" size={32} color={colors.onSurfaceVariant} />
       {name && (
         <Image
-          source={{ uri: files.uriOf(name) }}
+          source={{ uri: files.getUri(name) }}
           resizeMethod="resize"
           style={StyleSheet.absoluteFill}
         />
@@ -38,7 +38,7 @@ const RecordingRow = ({ recording }) => {
   const tagsById = useSelector(selectTagsById)
 
   const { id, title, stripLabel, weapon, boxId } = recording
-  const score = finalScoreOf(recording)
+  const score = formatFinalScore(recording)
   const tagNames = recording.tagIds.map((tagId) => tagsById[tagId].name)
   const details = [
     describeMoment(t, recording.startedAt),

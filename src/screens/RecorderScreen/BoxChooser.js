@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Portal, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ChoiceDialog, ColourDot, Icon, SignalBars } from '../../components'
-import { boxName } from '../../i18n'
+import { getBoxName } from '../../i18n'
 import { recorderBoxChosen, selectListedIds, selectProfiles, selectRecorder } from '../../redux'
 import { row, themedStyles, TOUCH_TARGET } from '../../theme'
 
@@ -19,7 +19,7 @@ const BoxChooser = () => {
   const profiles = useSelector(selectProfiles)
   const [isChoosing, setIsChoosing] = useState(false)
 
-  const nameOf = (id) => (id ? boxName(t, id, profiles[id]?.stripLabel) : t('recorder.noBox'))
+  const nameOf = (id) => (id ? getBoxName(t, id, profiles[id]?.stripLabel) : t('recorder.noBox'))
   const choices = [...new Set([null, ...listedIds, boxId])]
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { Portal } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { liveBoutOf } from '../../boxes'
+import { getLiveBout } from '../../boxes'
 import { ConfirmDialog, ScoreOverlay } from '../../components'
 import { useLiveBoxes, useServices } from '../../hooks'
 import { selectBox, selectRecorder } from '../../redux'
@@ -13,7 +13,7 @@ import useFilming from './useFilming'
 
 const LiveOverlay = ({ pictureWidth }) => {
   const { boxId, swapped } = useSelector(selectRecorder)
-  const bout = useSelector((state) => liveBoutOf(selectBox(state, boxId)))
+  const bout = useSelector((state) => getLiveBout(selectBox(state, boxId)))
   useLiveBoxes(boxId)
   return boxId && <ScoreOverlay bout={bout} swapped={swapped} pictureWidth={pictureWidth} />
 }

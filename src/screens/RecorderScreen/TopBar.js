@@ -8,12 +8,13 @@ import { usePolled } from '../../hooks'
 import { BYTES_NEEDED_TO_START, MEGABYTE } from '../../recordings'
 import { selectRecorder } from '../../redux'
 import { RADIUS, row, themedStyles, typefaces } from '../../theme'
-import { formatDuration, now } from '../../time'
+import { getTimestampMs } from '../../clock'
+import { formatDuration } from '../../time'
 import BoxChooser from './BoxChooser'
 
 const Elapsed = ({ startedAt }) => {
   const styles = useStyles()
-  const elapsedMs = usePolled(now, 250) - startedAt
+  const elapsedMs = usePolled(getTimestampMs, 250) - startedAt
   return (
     <View role="timer" style={styles.elapsed}>
       <Text maxFontSizeMultiplier={1.3} style={styles.elapsedText}>

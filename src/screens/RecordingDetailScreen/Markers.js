@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { sideInPicture } from '../../boxes'
+import { getDisplaySide } from '../../boxes'
 import { isLight } from '../../recordings'
 import { centred } from '../../theme'
 import TouchMark from './TouchMark'
@@ -18,7 +18,7 @@ const Markers = ({ stops, durationMs, swapped, width }) => {
   const transform = [{ scale: Math.min(Math.max(roomEach, 0.55), 1) }]
 
   return touches.map((touch, index) => {
-    const edge = sideInPicture(touch.side, swapped) === 'left' ? 'top' : 'bottom'
+    const edge = getDisplaySide(touch.side, swapped) === 'left' ? 'top' : 'bottom'
     const place = { [edge]: isLight(touch) ? 9 : -2, left: `${(100 * touch.tMs) / durationMs}%` }
     return (
       <View key={index} testID="touch-marker" style={[styles.marker, place, { transform }]}>

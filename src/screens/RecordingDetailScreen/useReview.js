@@ -28,7 +28,7 @@ export default function useReview(recording) {
   const { videoUri, durationMs, nudgeMs } = recording
   const pointsOnly = useSelector((state) => selectSettings(state).pointsOnly)
   const timeline = useTimeline(recording)
-  const player = useVideoPlayer(files.uriOf(videoUri))
+  const player = useVideoPlayer(files.getUri(videoUri))
   const playback = useMemo(() => createPlayback(player, durationMs), [player, durationMs])
 
   // A layout effect is cleaned up before the player is released, after which any call crashes.

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { FAB, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { EmptyState } from '../../components'
-import { selectIsHallQuiet, selectListedIds, selectObstacle, selectWatchedIds } from '../../redux'
+import {
+  selectIsHallQuiet,
+  selectListedIds,
+  selectUnavailableReason,
+  selectWatchedIds,
+} from '../../redux'
 import { GUTTER, readableColumn, themedStyles } from '../../theme'
 import BoxRow from './BoxRow'
 import useLiveVisibleRows from './useLiveVisibleRows'
@@ -12,10 +17,10 @@ import useLiveVisibleRows from './useLiveVisibleRows'
 const HallNews = () => {
   const { t } = useTranslation()
   const isQuiet = useSelector(selectIsHallQuiet)
-  const obstacle = useSelector(selectObstacle)
+  const unavailableReason = useSelector(selectUnavailableReason)
   const isEmpty = useSelector(selectListedIds).length === 0
 
-  if (obstacle) return null
+  if (unavailableReason) return null
   if (isQuiet) return <EmptyState icon="access-point-off" title={t('scanner.nothingHeard')} />
   return isEmpty && <EmptyState icon="access-point" title={t('scanner.listening')} />
 }

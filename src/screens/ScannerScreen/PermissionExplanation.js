@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { ActionButton, EmptyState } from '../../components'
 import { useServices } from '../../hooks'
-import { selectObstacle } from '../../redux'
+import { selectUnavailableReason } from '../../redux'
 
 // The system may refuse to ask a second time, so its settings are offered beside the retry.
 const PermissionExplanation = () => {
   const { t } = useTranslation()
   const { scanner } = useServices()
-  const obstacle = useSelector(selectObstacle)
+  const unavailableReason = useSelector(selectUnavailableReason)
 
   return (
     <EmptyState
       icon="bluetooth-settings"
       title={t('scanner.permissionTitle')}
-      help={t(`radio.${obstacle}`)}
+      help={t(`radio.${unavailableReason}`)}
     >
       <ActionButton mode="contained" label={t('common.retry')} onPress={scanner.retry} />
       <ActionButton label={t('common.openSettings')} onPress={scanner.openSettings} />

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { Text, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { formatScore, lightOf } from '../../boxes'
+import { formatScore, getLight } from '../../boxes'
 import { selectBox } from '../../redux'
 import { row, themedStyles, typefaces } from '../../theme'
 import { formatTimer } from '../../time'
@@ -31,9 +31,9 @@ const RowScore = ({ boxId, status }) => {
   return (
     <View>
       <View style={styles.lampsAndScore}>
-        <SmallLamp side="left" light={lightOf(bout, 'left')} />
+        <SmallLamp side="left" light={getLight(bout, 'left')} />
         <Figures style={styles.score}>{formatScore(bout)}</Figures>
-        <SmallLamp side="right" light={lightOf(bout, 'right')} />
+        <SmallLamp side="right" light={getLight(bout, 'right')} />
       </View>
       <Figures style={status ? styles.status : styles.clock}>
         {status ?? formatTimer(bout.clockMs)}

@@ -27,7 +27,7 @@ const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch()
   const { files } = useServices()
   const { keepAwake } = useSelector(selectSettings)
-  const [usedBytes] = useState(files.usedBytes)
+  const [usedBytes] = useState(files.getUsedBytes)
 
   const themeChoices = THEME_CHOICES.map((value) => ({
     value,

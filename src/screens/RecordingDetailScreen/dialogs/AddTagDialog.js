@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { Chip } from '../../../components'
 import { MAX_TAG_LENGTH } from '../../../recordings'
 import { selectTags, tagRecording } from '../../../redux'
-import { fold } from '../../../text'
+import { foldText } from '../../../text'
 import NameDialog from './NameDialog'
 
 const MAX_SUGGESTIONS = 8
@@ -27,7 +27,7 @@ const AddTagDialog = ({ recording, onClose }) => {
       {(text, submit) => (
         <View style={styles.suggestions}>
           {otherTags
-            .filter(({ foldedName }) => foldedName.includes(fold(text)))
+            .filter(({ foldedName }) => foldedName.includes(foldText(text)))
             .slice(0, MAX_SUGGESTIONS)
             .map(({ id, name }) => (
               <Chip key={id} text={name} onPress={() => submit(name)} />

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { AppDialog, NameField } from '../../../components'
-import { nameProblem, tidy } from '../../../text'
+import { validateName, normalizeText } from '../../../text'
 import { GUTTER, themedStyles } from '../../../theme'
 
 /**
@@ -20,11 +20,11 @@ const NameDialog = ({
   const styles = useStyles()
   const [text, setText] = useState(initial)
   const [hasTried, setHasTried] = useState(false)
-  const problem = nameProblem(text, field.maxLength)
+  const errorCode = validateName(text, field.maxLength)
 
   async function submit(name) {
-    if (nameProblem(name, field.maxLength)) setHasTried(true)
-    else if (await onSubmit(tidy(name))) onClose()
+    if (validateName(name, field.maxLength)) setHasTried(true)
+    else if (await onSubmit(normalizeText(name))) onClose()
   }
 
   return (
@@ -41,7 +41,7 @@ const NameDialog = ({
           value={text}
           onChangeText={setText}
           onSubmitEditing={() => submit(text)}
-          problem={hasTried || problem === 'tooLong' ? problem : null}
+          errorCode={hasTried || errorCode === 'tooLong' ? errorCode : null}
           style={styles.input}
         />
         {children?.(text, submit)}
