@@ -42,6 +42,8 @@ module.exports = {
     },
   },
   plugins: [
+    // An app built with the iOS 27 SDK crashes at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'react-native-ble-plx',
       {

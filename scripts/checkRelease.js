@@ -8,15 +8,15 @@ const { after, before, test } = require('node:test')
 const { AndroidConfig } = require('expo/config-plugins')
 
 const root = path.dirname(__dirname)
-const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'pistelight-'))
+const prebuildDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'pistelight-'))
 
-function expo(...args) {
+function runExpo(...args) {
   const options = { cwd: root, encoding: 'utf8', env: { ...process.env, CI: '1' } }
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], options)
 }
 
 async function readManifest(variant) {
-  const file = path.join(scratch, 'android/app/src', variant, 'AndroidManifest.xml')
+  const file = path.join(prebuildDirectory, 'android/app/src', variant, 'AndroidManifest.xml')
   const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file)
   const entries = [manifest['uses-permission'], manifest['uses-permission-sdk-23'] ?? []].flat()
   const describe = ({ $ }) => [
@@ -29,27 +29,27 @@ async function readManifest(variant) {
 // Prebuild rewrites package.json, so it gets a copy of the project.
 before(() => {
   for (const name of ['package.json', 'app.config.js', 'assets', 'plugins']) {
-    fs.cpSync(path.join(root, name), path.join(scratch, name), { recursive: true })
+    fs.cpSync(path.join(root, name), path.join(prebuildDirectory, name), { recursive: true })
   }
-  fs.symlinkSync(path.join(root, 'node_modules'), path.join(scratch, 'node_modules'))
-  expo('prebuild', scratch, '--platform', 'android', '--no-install')
+  fs.symlinkSync(path.join(root, 'node_modules'), path.join(prebuildDirectory, 'node_modules'))
+  runExpo('prebuild', prebuildDirectory, '--no-install')
 })
 
-after(() => fs.rmSync(scratch, { recursive: true }))
+after(() => fs.rmSync(prebuildDirectory, { recursive: true }))
 
 for (const platform of ['ios', 'android']) {
   test(`the ${platform} Hermes bundle has the real radio and nothing from dev/`, () => {
     const output = path.join(root, 'dist', platform)
-    expo('export', '--platform', platform, '--source-maps', '--output-dir', output)
+    runExpo('export', '--platform', platform, '--source-maps', '--output-dir', output)
     const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(output, 'metadata.json')))
     const bundle = path.join(output, fileMetadata[platform].bundle)
     const { sources } = JSON.parse(fs.readFileSync(`${bundle}.map`))
-    const ours = sources.filter((source) => !source.includes('node_modules'))
+    const projectSources = sources.filter((source) => !source.includes('node_modules'))
 
     assert.match(bundle, /\.hbc$/)
-    assert.ok(ours.some((source) => source.endsWith('bleScanner.js')))
+    assert.ok(projectSources.some((source) => source.endsWith('bleScanner.js')))
     assert.deepEqual(
-      ours.filter((source) => /(^|\/)(dev|test|e2e|bench)\//.test(source)),
+      projectSources.filter((source) => /(^|\/)(dev|test|e2e|bench)\//.test(source)),
       [],
     )
   })
@@ -81,10 +81,23 @@ test('an Android development build can still reach Metro', async () => {
 })
 
 test('iOS asks for three things, in our words, and never runs in the background', () => {
-  const { infoPlist } = JSON.parse(expo('config', '--type', 'introspect', '--json')).ios
+  const { infoPlist } = JSON.parse(runExpo('config', '--type', 'introspect', '--json')).ios
   // The development client's build phase strips its own local network text from a release.
   const { NSLocalNetworkUsageDescription, ...release } = infoPlist
   const texts = Object.entries(release).filter(([key]) => key.endsWith('UsageDescription'))
   assert.deepEqual(Object.fromEntries(texts), require('../assets/locales/en.json').ios)
   assert.deepEqual(infoPlist.UIBackgroundModes ?? [], [])
+})
+
+test('iOS uses the scene life cycle, in its manifest and its app delegate', () => {
+  const readIosFile = (name) =>
+    fs.readFileSync(path.join(prebuildDirectory, 'ios/Pistelight', name), 'utf8')
+  assert.match(readIosFile('Info.plist'), /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s)
+  assert.match(readIosFile('AppDelegate.swift'), /ExpoReactNativeFactoryProvider/)
+})
+
+// `expo install --fix` would otherwise restore 4.5.1, which can drop a settled animated value.
+test('Reanimated is at least 4.5.5', () => {
+  const { version } = require('react-native-reanimated/package.json')
+  assert.ok(version.localeCompare('4.5.5', 'en', { numeric: true }) >= 0, version)
 })
