@@ -2,7 +2,6 @@ import { useEffect } from 'react'
 import { NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import * as SplashScreen from 'expo-splash-screen'
-import { useTranslation } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Portal, useTheme } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -11,7 +10,7 @@ import { Provider as StoreProvider, useDispatch } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 import { Appearance, ErrorBoundary, FocusGate, Toasts } from './src/components'
 import { ServicesContext } from './src/hooks'
-import { openLibrary, startListening } from './src/redux'
+import { startListening } from './src/redux'
 import {
   BoxSettingsScreen,
   LibraryScreen,
@@ -35,18 +34,14 @@ function gateScreen({ navigation, children }) {
   return <FocusGate navigation={navigation}>{children}</FocusGate>
 }
 
-const Screens = () => {
-  const { t } = useTranslation()
+const Screens = ({ containerProps, screenOptions }) => {
   const theme = useTheme()
   const animation = useReducedMotion() ? 'none' : undefined
 
   return (
-    <NavigationContainer
-      theme={theme.navigation}
-      documentTitle={{ formatter: () => t('scanner.title') }}
-    >
+    <NavigationContainer theme={theme.navigation} {...containerProps}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation, cardStyle: { flex: 1 } }}
+        screenOptions={{ headerShown: false, animation, ...screenOptions }}
         screenLayout={gateScreen}
       >
         <Stack.Screen name="Scanner" component={ScannerScreen} />
@@ -62,12 +57,11 @@ const Screens = () => {
   )
 }
 
-const RunningApp = () => {
+const RunningApp = ({ navigation }) => {
   const dispatch = useDispatch()
 
   useEffect(() => {
     SplashScreen.hide()
-    dispatch(openLibrary())
     return dispatch(startListening())
   }, [dispatch])
 
@@ -75,7 +69,7 @@ const RunningApp = () => {
     <>
       <ErrorBoundary>
         <Portal.Host>
-          <Screens />
+          <Screens {...navigation} />
         </Portal.Host>
       </ErrorBoundary>
       <Toasts />
@@ -83,15 +77,18 @@ const RunningApp = () => {
   )
 }
 
-/** `core` comes from `createAppCore`, to which an entry hands the device's adapters. */
-const App = ({ core: { store, persistor, services } }) => (
+/**
+ * `core` comes from `createAppCore`, to which an entry passes the device's adapters.
+ * An entry can extend the navigator with `navigation: { containerProps, screenOptions }`.
+ */
+const App = ({ core: { store, persistor, services }, navigation }) => (
   <GestureHandlerRootView>
     <SafeAreaProvider>
       <ServicesContext value={services}>
         <StoreProvider store={store}>
           <PersistGate persistor={persistor}>
             <Appearance>
-              <RunningApp />
+              <RunningApp navigation={navigation} />
             </Appearance>
           </PersistGate>
         </StoreProvider>

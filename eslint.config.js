@@ -5,7 +5,15 @@ const globals = require('globals')
 
 // Each layer may import only the layers after it.
 const LAYERS = ['screens', 'components', 'hooks', 'redux', 'i18n', 'recordings', 'boxes']
-const FOUNDATIONS = ['theme', 'time.js', 'text.js', 'emitter.js']
+const FOUNDATIONS = [
+  'theme',
+  'clock.js',
+  'errors.js',
+  'logger.js',
+  'time.js',
+  'text.js',
+  'emitter.js',
+]
 
 const inSource = (names) => names.map((name) => `./src/${name}`)
 
@@ -32,6 +40,12 @@ const colourLiteral = {
   message: 'Colours belong in src/theme.',
 }
 
+const discardedError = {
+  selector:
+    'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  message: 'Log the error with src/logger.js.',
+}
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expo,
@@ -50,9 +64,10 @@ module.exports = defineConfig([
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'fetch', '__DEV__'],
       'no-restricted-imports': ['error', { patterns: [ownBarrel] }],
-      'no-restricted-syntax': ['error', colourLiteral],
+      'no-restricted-syntax': ['error', colourLiteral, discardedError],
     },
   },
+  { files: ['src/logger.js'], rules: { 'no-console': 'off' } },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['src/boxes/**', 'src/recordings/**'],

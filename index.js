@@ -1,25 +1,10 @@
 import { registerRootComponent } from 'expo'
 import App from './App'
-import {
-  camera,
-  createBleScanner,
-  files,
-  screen,
-  sharing,
-  storageAdapters,
-  videos,
-} from './src/device'
+import { createDevice } from './src/device'
 import { createAppCore } from './src/redux'
 
-const core = createAppCore({
-  ...storageAdapters,
-  scanner: createBleScanner(),
-  camera,
-  files,
-  videos,
-  sharing,
-  screen,
-})
+// Created once per process. Android remounts the root component when it recreates the Activity.
+const core = createAppCore(createDevice())
 
 const Pistelight = () => <App core={core} />
 

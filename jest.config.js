@@ -7,12 +7,13 @@ const SHIPPED_AS_MODULES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'yoga-layout',
 ]
 
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['<rootDir>/test/support/hermes.js', 'react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`],
   testTimeout: 60_000,

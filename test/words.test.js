@@ -1,4 +1,4 @@
-import { resolveLanguage } from '../src/i18n'
+import i18n, { resolveLanguage } from '../src/i18n'
 import english from '../src/i18n/english'
 import french from '../src/i18n/french'
 import { validateName } from '../src/text'
@@ -12,6 +12,15 @@ function outline(node, path = '') {
 
 test('French has the keys and placeholders of English', () => {
   expect(outline(french)).toEqual(outline(english))
+})
+
+test.each([
+  ['fr', 0, 'singular'],
+  ['fr', 2, 'plural'],
+  ['en', 0, 'plural'],
+])('in %s, a count of %i is %s', (lng, count, expected) => {
+  const forms = { defaultValue_one: 'singular', defaultValue_other: 'plural' }
+  expect(i18n.t('anyKey', { lng, count, ...forms })).toBe(expected)
 })
 
 test.each([

@@ -1,8 +1,12 @@
-import { ensureDraft, updateRecording } from '../../src/recordings/storage/recordingRows'
-import { linkTag } from '../../src/recordings/storage/tagRows'
+import {
+  ensureDraft,
+  readRecordings,
+  updateRecording,
+} from '../../src/recordings/storage/recordingRows'
+import { linkTag, readTags } from '../../src/recordings/storage/tagRows'
 import { appendRows } from '../../src/recordings/storage/timelineRows'
 import { openTimeline } from '../../src/recordings/timeline/timeline'
-import { openLibrary } from '../../src/redux'
+import { libraryOpened } from '../../src/redux'
 import { sampleTimeline } from '../hall/sampleTimeline'
 import { filmCanvas, pictureSize } from './camera'
 import { RECORDINGS } from './files'
@@ -41,7 +45,7 @@ function playBout(bout) {
 export async function addSampleRecordings({ store, services }, disk, samples) {
   const [upright, wide] = await Promise.all([false, true].map(filmClip))
 
-  await services.library.transact(async (db) => {
+  await services.database.transact(async (db) => {
     for (const [index, { strip = 1, title, tags = [], isPortrait, bout }] of samples.entries()) {
       const id = services.createId()
       const stripLabel = `Strip ${strip}`
@@ -69,6 +73,8 @@ export async function addSampleRecordings({ store, services }, disk, samples) {
         disk.write(RECORDINGS + names.thumbUri, jpg),
       ])
     }
+    store.dispatch(
+      libraryOpened({ recordings: await readRecordings(db), tags: await readTags(db) }),
+    )
   })
-  await store.dispatch(openLibrary())
 }

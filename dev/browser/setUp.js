@@ -1,8 +1,10 @@
-import { storageAdapters } from '../../src/device/storage'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+import { lifeCycle } from '../../src/device/lifeCycle'
 import { createAppCore, selectRecorder } from '../../src/redux'
 import { createHall } from '../hall/hall'
 import { TOURNAMENT } from '../hall/tournament'
-import { underHallControl } from '../hall/underHallControl'
+import { attachHall } from '../hall/attachHall'
 import { createCamera } from './camera'
 import { createDisk, createFiles } from './files'
 import { addSampleRecordings } from './sampleRecordings'
@@ -10,8 +12,15 @@ import { createScreen } from './screen'
 import { sharing } from './sharing'
 import { createVideos } from './videos'
 
+const DATABASE_NAME = 'library.db'
+const BROWSER_NAVIGATION = {
+  containerProps: { documentTitle: { enabled: false } },
+  // Otherwise a screen grows with its content, and the page scrolls instead of the list.
+  screenOptions: { cardStyle: { flex: 1 } },
+}
+
 /** Hands the app a stand-in for all that a browser lacks. docs/development.md lists the options. */
-export function setUp() {
+export function setUpApp() {
   const options = new URLSearchParams(window.location.search)
   const isEmpty = options.get('hall') === 'empty'
   const hall = createHall(Number(options.get('seed')) || 1)
@@ -23,9 +32,14 @@ export function setUp() {
     core.services.feed.addressOf(selectRecorder(core.store.getState()).boxId)
 
   const core = createAppCore(
-    underHallControl(hall, {
-      ...storageAdapters,
-      openDatabase: () => disk.mounted.then(storageAdapters.openDatabase),
+    attachHall(hall, {
+      lifeCycle,
+      keyValueStorage: AsyncStorage,
+      createId: () => crypto.randomUUID(),
+      sqlite: {
+        open: () => disk.mounted.then(() => openDatabaseAsync(DATABASE_NAME)),
+        quarantine: () => deleteDatabaseAsync(DATABASE_NAME),
+      },
       camera: createCamera({ hall, disk, filmedAddress }),
       files: createFiles(disk),
       videos: createVideos(disk),
@@ -39,5 +53,6 @@ export function setUp() {
     screen,
     addSampleRecordings: (samples) => addSampleRecordings(core, disk, samples),
   })
-  return { core, hall, panel: options.get('panel') ?? (isEmpty ? 'folded' : 'auto') }
+  const panel = options.get('panel') ?? (isEmpty ? 'folded' : 'auto')
+  return { core, hall, panel, navigation: BROWSER_NAVIGATION }
 }

@@ -190,6 +190,10 @@ export function createFeed({ profileOf, onChange, onAddress }) {
     remember: roster.remember,
     addressOf: roster.addressOf,
     restartQuietWait,
+    refresh() {
+      tick()
+      publisher.flush()
+    },
     readCounters: () => ({ ...counters, retained: trackers.size + roster.countEntries() }),
   }
 }

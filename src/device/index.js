@@ -1,7 +1,42 @@
-export { createBleScanner } from './bluetooth/bleScanner'
-export { camera } from './camera'
-export { files } from './files'
-export { screen } from './screen'
-export { sharing } from './sharing'
-export { storageAdapters } from './storage'
-export { videos } from './videos'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { randomUUID } from 'expo-crypto'
+import { createBleScanner } from './bluetooth/bleScanner'
+import { camera } from './camera'
+import { files } from './files'
+import { lifeCycle } from './lifeCycle'
+import { screen } from './screen'
+import { sharing } from './sharing'
+import { sqlite } from './sqlite'
+import { videos } from './videos'
+
+/**
+ * Everything that the app needs from a device. An entry passes one to `createAppCore`.
+ *
+ * @typedef {object} Device
+ * @property {import('../boxes/BoxScanner').BoxScanner} scanner
+ * @property {import('./camera').Camera} camera
+ * @property {import('./files').Files} files
+ * @property {import('./lifeCycle').LifeCycle} lifeCycle
+ * @property {import('./screen').Screen} screen
+ * @property {import('./sharing').Sharing} sharing
+ * @property {import('./sqlite').Sqlite} sqlite
+ * @property {import('./videos').Videos} videos
+ * @property {{ getItem: Function, setItem: Function }} keyValueStorage As in AsyncStorage.
+ * @property {() => string} createId Returns a UUID.
+ */
+
+/** @returns {Device} */
+export function createDevice() {
+  return {
+    scanner: createBleScanner(),
+    camera,
+    files,
+    lifeCycle,
+    screen,
+    sharing,
+    sqlite,
+    videos,
+    keyValueStorage: AsyncStorage,
+    createId: randomUUID,
+  }
+}

@@ -6,6 +6,7 @@ import {
   OrientationLock,
   unlockAsync,
 } from 'expo-screen-orientation'
+import { createErrorLogger } from '../logger'
 
 // Each lock is one orientation: a wider one that takes in upside-down throws on notched iPhones.
 const LOCKS = {
@@ -22,8 +23,8 @@ async function lockAsItIs() {
 
 /** Takes a hold, and returns its release. A system that refuses one leaves nothing to mend. */
 function hold(take, release) {
-  const taken = take().catch(() => {})
-  return () => void taken.then(release).catch(() => {})
+  const taken = take().catch(createErrorLogger('Acquiring a display lock'))
+  return () => void taken.then(release).catch(createErrorLogger('Releasing a display lock'))
 }
 
 export const screen = {

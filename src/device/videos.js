@@ -2,6 +2,7 @@ import { AppState } from 'react-native'
 import { createVideoPlayer } from 'expo-video'
 import { getThumbnailAsync } from 'expo-video-thumbnails'
 import { SECOND } from '../time'
+import { createErrorLogger } from '../logger'
 
 const LOAD_TIMEOUT_MS = 10 * SECOND
 const RETRY_DELAY_MS = 500
@@ -41,7 +42,7 @@ async function waitBeforeRetry() {
 export const videos = {
   /** Resolves to a file's length in ms, or 0 if it cannot be played. Rejects if it cannot tell. */
   async readDuration(uri) {
-    const durationMs = await loadDuration(uri).catch(() => 0)
+    const durationMs = await loadDuration(uri).catch(createErrorLogger(`Loading ${uri}`, 0))
     if (durationMs) return durationMs
     // iOS can fail to load a valid file in the background or just after a phone call.
     await waitBeforeRetry()

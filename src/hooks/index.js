@@ -1,4 +1,4 @@
-export { default as useAppState } from './useAppState'
+export { default as useForegroundChange } from './useForegroundChange'
 export { default as useBoxName } from './useBoxName'
 export { default as useBoxSummary } from './useBoxSummary'
 export { default as useKeepAwake } from './useKeepAwake'

@@ -178,7 +178,7 @@ export default {
     tooNewHelp: 'Update the app to open them. Nothing was changed, and live boxes still work.',
     unreadable: 'Your recordings could not be opened',
     unreadableHelp:
-      'Nothing was changed, and live boxes still work. Free up some storage and start the app again.',
+      'Nothing was changed, and live boxes still work. Close the app and start it again.',
   },
   player: {
     play: 'Play',
@@ -278,11 +278,17 @@ export default {
   },
   toast: {
     watchFull: 'Remove a box first',
-    writeFailed: 'Could not save that change. Check your free storage.',
+    writeFailed: 'Could not save that change.',
+    writeFailed_storageFull: 'Could not save that change: your storage is full.',
+    settingsDamaged:
+      'Some saved labels or settings were damaged and have been set aside. You can set them again.',
+    libraryDamaged:
+      'The Library’s index was damaged and has been set aside. Your videos are back as recovered recordings.',
     readFailed:
       'Your saved settings could not be read. They are untouched, and changes last until you close the app.',
     timelineFailed: 'The score and touches of this recording could not be read.',
-    shareFailed: 'Could not share the file. Check your free storage.',
+    shareFailed: 'Could not share the file.',
+    shareFailed_storageFull: 'There is not enough free storage to share the file.',
     storageFull: 'Storage ran out, so the recording stopped. What was filmed is saved.',
     interrupted: 'The recording was interrupted. What was filmed is saved.',
     timelineCut: 'The video is saved, but part of its score timeline could not be.',

@@ -183,7 +183,7 @@ export default {
       'Mettez l’application à jour pour les ouvrir. Rien n’a été modifié, et le direct fonctionne toujours.',
     unreadable: 'Impossible d’ouvrir vos vidéos',
     unreadableHelp:
-      'Rien n’a été modifié, et le direct fonctionne toujours. Libérez de l’espace et relancez l’application.',
+      'Rien n’a été modifié, et le direct fonctionne toujours. Fermez l’application et relancez-la.',
   },
   player: {
     play: 'Lecture',
@@ -285,11 +285,17 @@ export default {
   },
   toast: {
     watchFull: 'Retirez d’abord un boîtier',
-    writeFailed: 'Impossible d’enregistrer cette modification. Vérifiez l’espace libre.',
+    writeFailed: 'Impossible d’enregistrer cette modification.',
+    writeFailed_storageFull: 'Impossible d’enregistrer cette modification : le stockage est plein.',
+    settingsDamaged:
+      'Des noms ou réglages enregistrés étaient abîmés et ont été mis de côté. Vous pouvez les saisir à nouveau.',
+    libraryDamaged:
+      'L’index de la vidéothèque était abîmé et a été mis de côté. Vos vidéos ont été récupérées.',
     readFailed:
       'Vos réglages n’ont pas pu être lus. Ils sont intacts, et vos changements durent jusqu’à la fermeture.',
     timelineFailed: 'Impossible de lire le score et les touches de cette vidéo.',
-    shareFailed: 'Impossible de partager le fichier. Vérifiez l’espace libre.',
+    shareFailed: 'Impossible de partager le fichier.',
+    shareFailed_storageFull: 'L’espace libre ne suffit pas pour partager le fichier.',
     storageFull:
       'Le stockage est plein : la vidéo s’est arrêtée. Ce qui a été filmé est sauvegardé.',
     interrupted: 'La vidéo a été interrompue. Ce qui a été filmé est sauvegardé.',

@@ -1,6 +1,7 @@
+import { isCorruptDatabaseError } from '../errors'
+import { createErrorLogger, logError } from '../logger'
 import { recover } from './recovery'
 import { erase } from './saving'
-import { prepareDatabase } from './storage/database'
 import { readRecording, readRecordings, updateRecording } from './storage/recordingRows'
 import { deleteTag, linkTag, readTags, unlinkTag } from './storage/tagRows'
 import { readRows } from './storage/timelineRows'
@@ -8,11 +9,9 @@ import { openTimeline } from './timeline/timeline'
 
 export const MAX_TITLE_LENGTH = 80
 
-/** The stored recordings: their rows in the database and their files. `open` comes first. */
-export function createLibrary({ openDatabase, files, videos, createId }) {
-  let opening = null
-
-  const transact = async (task) => (await opening)(task)
+/** The stored recordings: their rows in the database and their files. Call `open` first, once. */
+export function createLibrary({ database, files, videos, createId }) {
+  const { transact } = database
 
   function retag(id, change) {
     return transact(async (db) => {
@@ -22,28 +21,34 @@ export function createLibrary({ openDatabase, files, videos, createId }) {
     })
   }
 
-  const library = {
-    files,
-    videos,
-    createId,
-    transact,
+  async function readContents(orphanTitle) {
+    await database.open()
+    let recordings = await transact(readRecordings)
+    const recoveries = await recover({ database, files, videos, createId }, recordings, orphanTitle)
+    if (recoveries.includes('recovered')) recordings = await transact(readRecordings)
+    return {
+      recordings: recordings.filter(({ status }) => status === 'ready'),
+      tags: await transact(readTags),
+      recoveries,
+    }
+  }
 
-    async open({ strayTitle }) {
-      opening = openDatabase().then(prepareDatabase)
-      let recordings = await transact(readRecordings)
-      const recoveries = await recover(library, recordings, strayTitle)
-      if (recoveries.includes('recovered')) recordings = await transact(readRecordings)
-      return {
-        recordings: recordings.filter(({ status }) => status === 'ready'),
-        tags: await transact(readTags),
-        recoveries,
+  return {
+    async open({ orphanTitle }) {
+      try {
+        return await readContents(orphanTitle)
+      } catch (error) {
+        if (!isCorruptDatabaseError(error)) throw error
+        logError('Opening the library', error)
+        await database.quarantine()
+        return { ...(await readContents(orphanTitle)), wasQuarantined: true }
       }
     },
 
     async remove(id) {
-      await library.update(id, { status: 'deleting' })
+      await transact((db) => updateRecording(db, id, { status: 'deleting' }))
       // The mark has taken it out of the Library, and the next launch erases whatever is left.
-      await erase(library, id).catch(() => {})
+      await erase({ database, files }, id).catch(createErrorLogger(`Erasing recording ${id}`))
     },
 
     update: (id, changes) => transact((db) => updateRecording(db, id, changes)),
@@ -52,5 +57,4 @@ export function createLibrary({ openDatabase, files, videos, createId }) {
     untag: (id, tagId) => retag(id, (db) => unlinkTag(db, id, tagId)),
     removeTag: (tagId) => transact((db) => deleteTag(db, tagId)),
   }
-  return library
 }

@@ -8,6 +8,7 @@ import {
 } from './storage/recordingRows'
 import { alignRows, readRows } from './storage/timelineRows'
 import { openTimeline } from './timeline/timeline'
+import { logError } from '../logger'
 
 const THUMBNAIL_EXTENSION = 'jpg'
 const TYPICAL_CAMERA_DELAY_MS = 700
@@ -50,7 +51,8 @@ async function makeThumbnail({ files, videos }, { id, videoUri, durationMs }) {
     const thumbUri = `${id}.${THUMBNAIL_EXTENSION}`
     await files.moveFromCache(uri, thumbUri)
     return { thumbUri, aspectRatio: width / height }
-  } catch {
+  } catch (error) {
+    logError(`Creating the thumbnail of ${videoUri}`, error)
     return { thumbUri: null }
   }
 }
@@ -63,11 +65,11 @@ async function findCameraDelay(db, { stoppedMs, durationMs }) {
 }
 
 /** Makes a draft with a playable video a Library item, in one transaction. */
-export async function completeDraft(library, draft) {
+export async function completeDraft(storage, draft) {
   const { id, videoUri, durationMs } = draft
-  const thumbnail = await makeThumbnail(library, draft)
+  const thumbnail = await makeThumbnail(storage, draft)
 
-  return library.transact(async (db) => {
+  return storage.database.transact(async (db) => {
     const cameraDelayMs = await findCameraDelay(db, draft)
     await ensureDraft(db, draft)
     await alignRows(db, id, { cameraDelayMs, durationMs })
@@ -87,7 +89,7 @@ export async function completeDraft(library, draft) {
 }
 
 /** The row goes last, so that an interrupted erase is found and finished at the next launch. */
-export async function erase({ files, transact }, id) {
+export async function erase({ database, files }, id) {
   for (const name of files.list()) if (ownerOf(name) === id) await files.remove(name)
-  await transact((db) => deleteRecording(db, id))
+  await database.transact((db) => deleteRecording(db, id))
 }

@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { getDefaultColour, findUnusedColour } from '../boxes'
+import { BOX_COLOURS, getDefaultColour, findUnusedColour } from '../boxes'
 
 const profilesSlice = createSlice({
   name: 'profiles',
@@ -46,6 +46,24 @@ const profilesSlice = createSlice({
 
 export const { profileChanged, profileForgotten, boxMoved, watchReordered, watchCleared } =
   profilesSlice.actions
+
+function isValidProfile(profile) {
+  return BOX_COLOURS.includes(profile?.colour) && typeof (profile.stripLabel ?? '') === 'string'
+}
+
+/** @type {import('./persistence').StoredFormat} */
+export const PROFILES_FORMAT = {
+  key: 'profiles',
+  version: 1,
+  parse({ byId }) {
+    const entries = Object.entries(byId)
+    const validEntries = entries.filter(([, profile]) => isValidProfile(profile))
+    return {
+      state: { byId: Object.fromEntries(validEntries) },
+      isDamaged: validEntries.length < entries.length,
+    }
+  },
+}
 
 export function selectProfiles(state) {
   return state.profiles.byId

@@ -1,5 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit'
 
+/**
+ * @typedef {object} Settings
+ * @property {'system' | 'dark' | 'light'} theme
+ * @property {'system' | 'en' | 'fr'} language
+ * @property {boolean} keepAwake
+ * @property {?number} targetScore Applies to every box with no target of its own.
+ * @property {boolean} pointsOnly
+ * @property {string[]} dismissedHints
+ */
 const settingsSlice = createSlice({
   name: 'settings',
   initialState: {
@@ -21,6 +30,16 @@ const settingsSlice = createSlice({
 })
 
 export const { settingsChanged, hintDismissed } = settingsSlice.actions
+
+/** @type {import('./persistence').StoredFormat} */
+export const SETTINGS_FORMAT = {
+  key: 'settings',
+  version: 1,
+  parse(stored) {
+    const isDamaged = !Array.isArray(stored.dismissedHints)
+    return { state: isDamaged ? { ...stored, dismissedHints: [] } : stored, isDamaged }
+  },
+}
 
 export function selectSettings(state) {
   return state.settings

@@ -1,11 +1,23 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { isStorageFullError } from '../errors'
+import { logError } from '../logger'
 
+/**
+ * The latest toast, or null.
+ *
+ * @typedef {object} Toast
+ * @property {string} message A key under `toast` in the translations.
+ * @property {object} [values] The message's interpolation values.
+ * @property {object | Function} [undoAction] Dispatched by the toast's Undo button.
+ */
 const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    // A new object every time, so that the same message can show twice in a row.
-    toastRaised: (state, { payload: message }) => ({ message }),
+    toastRaised: {
+      prepare: (message, options) => ({ payload: { message, ...options } }),
+      reducer: (state, { payload }) => payload,
+    },
   },
 })
 
@@ -13,6 +25,15 @@ export const { toastRaised } = toastSlice.actions
 
 export function selectToast(state) {
   return state.toast
+}
+
+/** Logs `error` and shows `message`, in its `storageFull` variant only if that is the cause. */
+export function reportError(context, error, message) {
+  return (dispatch) => {
+    logError(context, error)
+    const values = isStorageFullError(error) ? { context: 'storageFull' } : {}
+    dispatch(toastRaised(message, { values }))
+  }
 }
 
 export default toastSlice.reducer

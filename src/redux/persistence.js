@@ -1,36 +1,69 @@
 import { getStoredState, persistReducer } from 'redux-persist'
-
-const FORMAT_VERSION = 1
+import { NewerFormatError } from '../errors'
+import { logError } from '../logger'
+import { reportError, toastRaised } from './ToastSlice'
 
 /**
- * Keeps a slice in key-value storage. A key that could not be read, or that a newer release
- * wrote, is never written, since redux-persist would put defaults over what the user saved.
+ * @typedef {object} StoredFormat
+ * @property {string} key The slice is stored under `persist:<key>`.
+ * @property {number} version
+ * @property {(stored: object) => { state: object, isDamaged: boolean }} parse Migrates `stored`,
+ *   and returns its valid part.
+ * @property {boolean} [isSilent] Failures are logged but not shown, as the user made no change.
  */
-export function persistSlice(key, reducer, { storage, onFailure }) {
-  let isUnread = false
 
-  async function readSlice(config) {
+/**
+ * Keeps a slice in key-value storage. Damaged text is copied to a `damaged:` key before it is
+ * replaced. A key whose read failed, or that a newer release wrote, is never written.
+ */
+export function persistSlice(reducer, format, { storage, dispatch }) {
+  const { key, version, parse, isSilent } = format
+  const storageKey = `persist:${key}`
+  let isReadOnly = false
+
+  function showToast(message) {
+    if (!isSilent) dispatch(toastRaised(message))
+  }
+
+  async function parseText(text) {
     try {
-      const stored = await getStoredState(config)
-      if (stored?._persist?.version > FORMAT_VERSION) throw new Error(`${key} is too new to read`)
-      return stored
-    } catch {
-      isUnread = true
+      const stored = await getStoredState({ key, storage: { getItem: async () => text } })
+      const { _persist, ...fields } = stored
+      if (_persist.version <= version) return parse(fields)
+    } catch (error) {
+      logError(`Parsing ${storageKey}`, error)
+      return { state: undefined, isDamaged: true }
+    }
+    throw new NewerFormatError(`${storageKey} has a version above ${version}`)
+  }
+
+  async function readState() {
+    try {
+      const text = await storage.getItem(storageKey)
+      if (text === null) return undefined
+      const { state, isDamaged } = await parseText(text)
+      if (isDamaged) {
+        await storage.setItem(`damaged:${key}:${Date.now()}`, text)
+        showToast('settingsDamaged')
+      }
+      return state
+    } catch (error) {
+      logError(`Reading ${storageKey}`, error)
+      isReadOnly = true
     }
   }
 
-  async function setItem(storageKey, value) {
-    if (isUnread) onFailure('readFailed')
-    else await storage.setItem(storageKey, value)
+  async function writeText(_key, text) {
+    if (isReadOnly) return showToast('readFailed')
+    try {
+      await storage.setItem(storageKey, text)
+    } catch (error) {
+      if (isSilent) logError(`Writing ${storageKey}`, error)
+      else dispatch(reportError(`Writing ${storageKey}`, error, 'writeFailed'))
+    }
   }
 
-  const config = {
-    key,
-    version: FORMAT_VERSION,
-    storage: { getItem: (storageKey) => storage.getItem(storageKey), setItem },
-    getStoredState: readSlice,
-    timeout: 0,
-    writeFailHandler: () => onFailure('writeFailed'),
-  }
-  return persistReducer(config, reducer)
+  // A timeout would make redux-persist write the defaults over a slow read.
+  const config = { key, version, timeout: 0, getStoredState: readState }
+  return persistReducer({ ...config, storage: { setItem: writeText } }, reducer)
 }

@@ -1,14 +1,16 @@
 import { configureStore } from '@reduxjs/toolkit'
 import { persistStore } from 'redux-persist'
 import { createFeed } from '../boxes'
-import { createLibrary, createRecorder } from '../recordings'
+import { resumeClock, suspendClock } from '../clock'
+import { createDatabase, createLibrary, createRecorder } from '../recordings'
 import libraryReducer from './LibrarySlice'
+import { openLibrary } from './libraryThunks'
 import liveReducer, { hallChanged } from './LiveSlice'
 import { persistSlice } from './persistence'
-import profilesReducer, { profileChanged, selectProfile } from './ProfilesSlice'
+import profilesReducer, { profileChanged, PROFILES_FORMAT, selectProfile } from './ProfilesSlice'
 import recorderReducer from './RecorderSlice'
-import settingsReducer from './SettingsSlice'
-import toastReducer, { toastRaised } from './ToastSlice'
+import settingsReducer, { SETTINGS_FORMAT } from './SettingsSlice'
+import toastReducer from './ToastSlice'
 
 /** Builds everything that outlives a screen on top of a device's adapters. */
 export function createAppCore(device) {
@@ -20,18 +22,21 @@ export function createAppCore(device) {
       if (profileOf(boxId)) store.dispatch(profileChanged(boxId, { lastAddress }))
     },
   })
-  const library = createLibrary(device)
-  const services = { ...device, feed, library, recorder: createRecorder({ library, feed }) }
+  const { files, videos, createId } = device
+  const database = createDatabase(device.sqlite)
+  const library = createLibrary({ database, files, videos, createId })
+  const recorder = createRecorder({ database, files, videos, createId, feed })
+  const services = { ...device, database, feed, library, recorder }
 
   const persistence = {
     storage: device.keyValueStorage,
-    onFailure: (message) => store.dispatch(toastRaised(message)),
+    dispatch: (action) => store.dispatch(action),
   }
 
   const store = configureStore({
     reducer: {
-      settings: persistSlice('settings', settingsReducer, persistence),
-      profiles: persistSlice('profiles', profilesReducer, persistence),
+      settings: persistSlice(settingsReducer, SETTINGS_FORMAT, persistence),
+      profiles: persistSlice(profilesReducer, PROFILES_FORMAT, persistence),
       live: liveReducer,
       recorder: recorderReducer,
       library: libraryReducer,
@@ -47,5 +52,12 @@ export function createAppCore(device) {
     devTools: false,
   })
 
-  return { store, persistor: persistStore(store), services }
+  device.lifeCycle.onForegroundChange((isInForeground) => {
+    if (isInForeground) resumeClock()
+    else suspendClock()
+    feed.refresh()
+  })
+  const persistor = persistStore(store, null, () => store.dispatch(openLibrary()))
+
+  return { store, persistor, services }
 }

@@ -6,7 +6,8 @@ export default {
     return phone.keyValues.get(key) ?? null
   },
   async setItem(key, value) {
-    if (phone.failing.keyValueWrite) throw new Error('The disk is full')
+    if (phone.failing.keyValueWrite)
+      throw new Error('database or disk is full (code 13 SQLITE_FULL)')
     phone.keyValues.set(key, value)
   },
 }

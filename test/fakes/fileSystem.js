@@ -10,7 +10,7 @@ class Entry {
   }
 }
 
-const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'))
+const getParentUri = (uri) => uri.slice(0, uri.lastIndexOf('/'))
 
 export class File extends Entry {
   get exists() {
@@ -41,33 +41,33 @@ export class File extends Entry {
 }
 
 function store({ uri }, content) {
-  if (!phone.folders.has(parentOf(uri))) throw new Error('No such folder')
+  if (!phone.directories.has(getParentUri(uri))) throw new Error('No such folder')
   phone.files.set(uri, content)
 }
 
 export class Directory extends Entry {
   get exists() {
-    return phone.folders.has(this.uri)
+    return phone.directories.has(this.uri)
   }
   get size() {
     return this.list().length * 1e6
   }
   create({ idempotent, intermediates } = {}) {
     if (this.exists && !idempotent) throw new Error('The folder exists')
-    if (intermediates) phone.folders.add(parentOf(this.uri))
-    phone.folders.add(this.uri)
+    if (intermediates) phone.directories.add(getParentUri(this.uri))
+    phone.directories.add(this.uri)
   }
   list() {
     if (!this.exists) throw new Error('No such folder')
-    const within = (uris) => [...uris].filter((uri) => parentOf(uri) === this.uri)
+    const within = (uris) => [...uris].filter((uri) => getParentUri(uri) === this.uri)
     return [
       ...within(phone.files.keys()).map((uri) => new File(uri)),
-      ...within(phone.folders).map((uri) => new Directory(uri)),
+      ...within(phone.directories).map((uri) => new Directory(uri)),
     ]
   }
   delete() {
     this.list().forEach((entry) => entry.delete())
-    phone.folders.delete(this.uri)
+    phone.directories.delete(this.uri)
   }
 }
 
@@ -91,7 +91,7 @@ export async function getFreeDiskStorageAsync() {
 /** Writes as a native library does. Returns the file's URI. */
 export function writeToCache(folder, name, content) {
   const file = new File(Paths.cache, folder, name)
-  phone.folders.add(parentOf(file.uri))
+  phone.directories.add(getParentUri(file.uri))
   store(file, content)
   return file.uri
 }

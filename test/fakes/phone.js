@@ -10,11 +10,13 @@ export const phone = {
       container: 'file:///app-1',
       /** By URI: `{ modifiedAt, durationMs, text }`. A video with no duration cannot be played. */
       files: new Map(),
-      folders: new Set(),
+      directories: new Set(),
       freeBytes: 8e9,
       purgeableBytes: 0,
       keyValues: new Map(),
       database: null,
+      /** The logger's `[context, error]` entries. */
+      log: [],
       players: [],
       shared: [],
       awakeTags: new Set(),
@@ -31,7 +33,15 @@ export const phone = {
     appStateListeners.forEach((listener) => listener(appState))
   },
 
+  /** In deep sleep, `performance.now()` and timers stop while the wall clock runs. */
+  sleep(durationMs) {
+    phone.setAppState('background')
+    jest.setSystemTime(Date.now() + durationMs)
+    phone.setAppState('active')
+  },
+
   killApp() {
+    phone.process = { connectionCount: 0 }
     const today = Date.now()
     jest.clearAllTimers()
     jest.setSystemTime(today)
@@ -47,13 +57,14 @@ export const phone = {
   moveContainer(container) {
     const moved = (uri) => uri.replace(phone.container, container)
     phone.files = new Map([...phone.files].map(([uri, file]) => [moved(uri), file]))
-    phone.folders = new Set([...phone.folders].map(moved))
+    phone.directories = new Set([...phone.directories].map(moved))
     phone.container = container
   },
 
-  /** Every file's path, with IDs spelled as "id". */
-  paths: () =>
+  /** Every file's path but the database's, with IDs spelled as "id". */
+  listPaths: () =>
     [...phone.files.keys()]
+      .filter((uri) => !uri.includes('/SQLite/'))
       .map((uri) => uri.replace(`${phone.container}/`, '').replace(/[\da-f-]{36}/, 'id'))
       .sort(),
 }

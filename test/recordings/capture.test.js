@@ -1,7 +1,7 @@
 import { measureFreeSpace, selectRecorder } from '../../src/redux'
 import { phone } from '../fakes/phone'
 import { query } from '../fakes/sqlite'
-import { launchApp, advanceTime } from '../support/launch'
+import { launchApp, advanceTime } from '../support/launchApp'
 
 const SAVED_FILES = ['documents/recordings/id.jpg', 'documents/recordings/id.mov']
 
@@ -23,14 +23,14 @@ async function expectTheBout({ hitMs = 2800 } = {}) {
     { stripLabel: 'Strip 4', weapon: 'epee', finalLeft: 4, finalRight: 2 },
   ])
   expect((await app.readTimeline()).touchStops.map(({ tMs }) => tMs)).toEqual([hitMs])
-  expect(phone.paths()).toEqual(SAVED_FILES)
+  expect(phone.listPaths()).toEqual(SAVED_FILES)
   expect(selectRecorder(app.getState()).phase).toBe('idle')
 }
 
 function expectNothing() {
   expect(app.getRecordings()).toEqual([])
   expect(query('SELECT id FROM Recording UNION SELECT id FROM TimelineEvent')).toEqual([])
-  expect(phone.paths()).toEqual([])
+  expect(phone.listPaths()).toEqual([])
 }
 
 beforeEach(async () => {
@@ -180,7 +180,7 @@ describe('the video is kept when', () => {
   test('the thumbnail fails', async () => {
     phone.failing.thumbnail = true
     expect(await app.recordClip()).toMatchObject({ thumbUri: null, aspectRatio: 16 / 9 })
-    expect(phone.paths()).toEqual([SAVED_FILES[1]])
+    expect(phone.listPaths()).toEqual([SAVED_FILES[1]])
   })
 
   test('its length cannot be read', async () => {

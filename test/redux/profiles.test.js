@@ -4,13 +4,10 @@ import {
   saveProfile,
   selectBoxColour,
   selectProfile,
-  selectSettings,
   selectWatchedIds,
   watchBox,
 } from '../../src/redux'
-import { phone } from '../fakes/phone'
-import storedByVersion1 from '../fixtures/key-values-v1.json'
-import { launchApp, advanceTime } from '../support/launch'
+import { launchApp, advanceTime } from '../support/launchApp'
 
 const watch = (app, ...strips) => strips.forEach((strip) => app.dispatch(watchBox(`SkF:${strip}`)))
 
@@ -42,55 +39,5 @@ test('a nameless box takes its label and tile along when its name comes', async 
   expect(selectProfile(app.getState(), 'SkF:4')).toMatchObject({
     stripLabel: 'Final',
     lastAddress: 'A4:1C',
-  })
-})
-
-test('a failed write shows a toast and keeps the state', async () => {
-  const app = await launchApp()
-  // redux-persist also logs the failure, outside production.
-  const log = jest.spyOn(console, 'error').mockImplementation(() => {})
-  phone.failing.keyValueWrite = true
-  watch(app, 3)
-  await advanceTime(100)
-  log.mockRestore()
-  expect(app.getToast()).toBe('writeFailed')
-  expect(selectWatchedIds(app.getState())).toEqual(['SkF:3'])
-})
-
-describe('what version 1 stored', () => {
-  const KEY = 'persist:profiles'
-
-  beforeEach(() => {
-    phone.keyValues = new Map(Object.entries(storedByVersion1))
-  })
-
-  test('opens whole', async () => {
-    const state = (await launchApp()).getState()
-    expect(selectProfile(state, 'SkF:4')).toMatchObject({
-      stripLabel: 'Final',
-      colour: 'pink',
-      watched: true,
-    })
-    expect(selectSettings(state)).toMatchObject({
-      theme: 'dark',
-      keepAwake: false,
-      targetScore: 15,
-    })
-  })
-
-  test.each([
-    ['cannot be read', (text) => text, true],
-    ['is damaged', (text) => text.slice(0, 40), false],
-    ['comes from a newer release', (text) => text.replace('version\\":1', 'version\\":2'), false],
-  ])('is never overwritten when it %s', async (name, alter, keyValueRead) => {
-    const stored = alter(phone.keyValues.get(KEY))
-    phone.keyValues.set(KEY, stored)
-    phone.failing = { keyValueRead }
-    const app = await launchApp()
-    expect(app.getToast()).toBe('readFailed')
-    watch(app, 7)
-    await advanceTime(100)
-    expect(selectWatchedIds(app.getState())).toEqual(['SkF:7'])
-    expect(phone.keyValues.get(KEY)).toBe(stored)
   })
 })

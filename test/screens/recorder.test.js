@@ -95,7 +95,7 @@ test('double taps on Start and Stop make one whole recording', async () => {
 
   expect(phone.camera.takes).toBe(1)
   expect(recordings()).toMatchObject([{ durationMs: 3800 }])
-  expect(phone.paths()).toHaveLength(2)
+  expect(phone.listPaths()).toHaveLength(2)
   expect(button('Play')).toBeOnTheScreen()
 })
 
@@ -152,7 +152,7 @@ test('a refused microphone is explained, until it is allowed in the settings', a
   expect(phone.camera.view).toBeUndefined()
 
   phone.camera.granted.push('microphone')
-  await act(async () => phone.setAppState('active'))
+  await act(async () => phone.sleep(5000))
   await layOut()
   expect(button('Start recording')).toBeEnabled()
 })

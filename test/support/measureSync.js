@@ -1,6 +1,6 @@
 import { createRandom } from '../../dev/hall/random'
 import { createSimulatedBox } from '../../dev/hall/simulatedBox'
-import { launchApp, advanceTime } from './launch'
+import { launchApp, advanceTime } from './launchApp'
 
 const BOUT_MS = 15 * 60_000
 const CAMERA_DELAY_MS = 1200

@@ -25,6 +25,10 @@ jest.mock('expo-sqlite', () => require('../fakes/sqlite'))
 jest.mock('expo-video', () => require('../fakes/video'))
 jest.mock('expo-video-thumbnails', () => require('../fakes/video'))
 
+const printError = console.error
+console.error = (...args) =>
+  String(args[0]).startsWith('[Pistelight]') ? phone.log.push(args) : printError(...args)
+
 beforeAll(loadSqlite)
 
 beforeEach(() => {

@@ -1,5 +1,6 @@
 import { ErrorBoundary as Boundary } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
+import { createErrorLogger } from '../../logger'
 import ActionButton from '../controls/ActionButton'
 import AppBar from '../layout/AppBar'
 import EmptyState from '../layout/EmptyState'
@@ -17,7 +18,9 @@ const CrashScreen = ({ resetErrorBoundary }) => {
 }
 
 const ErrorBoundary = ({ children }) => (
-  <Boundary FallbackComponent={CrashScreen}>{children}</Boundary>
+  <Boundary FallbackComponent={CrashScreen} onError={createErrorLogger('Rendering a screen')}>
+    {children}
+  </Boundary>
 )
 
 export default ErrorBoundary

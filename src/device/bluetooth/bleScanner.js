@@ -36,7 +36,7 @@ function driveRadio({ reportPacket, reportUnavailableReason }) {
   function update() {
     // An unfiltered scan hears nothing in the background, and may not come back from there.
     const isListening = subscriptions.length > 0 && AppState.currentState !== 'background'
-    scan?.setWanted(isListening && !isAsking && !permissionError && radioState === State.PoweredOn)
+    scan?.setEnabled(isListening && !isAsking && !permissionError && radioState === State.PoweredOn)
     reportUnavailableReason(findUnavailableReason())
   }
 

@@ -1,6 +1,7 @@
 import { ScanMode } from 'react-native-ble-plx'
 import { getTimestampMs } from '../../clock'
 import { MINUTE, SECOND } from '../../time'
+import { createErrorLogger } from '../../logger'
 
 // The defaults silence idle boxes on iOS and leave gaps of seconds on Android.
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency }
@@ -10,38 +11,37 @@ const RENEW_AFTER_MS = MINUTE
 const MAX_STARTS = 5
 const STARTS_WINDOW_MS = 31 * SECOND
 // A start that is going to fail has failed by then.
-const PROVEN_AFTER_MS = SECOND
+const STABLE_AFTER_MS = SECOND
 const MAX_BACKOFF_MS = 8 * SECOND
 
 /**
- * A scan that stays alive for as long as it is wanted.
+ * A scan that stays alive for as long as it is enabled.
  * `onOutcome` gets each start's error code, or null once a start has held.
  */
 export function createLastingScan(manager, { onDevice, onOutcome }) {
-  let isWanted = false
+  let isEnabled = false
   let recentStarts = []
-  let failures = 0
+  let failureCount = 0
   let timer = null
 
-  function after(delayMs, step) {
+  function schedule(delayMs, step) {
     clearTimeout(timer)
     timer = setTimeout(step, delayMs)
   }
 
   function stopScan() {
-    // It rejects only when the radio is gone, and then there is no scan to stop.
-    manager.stopDeviceScan().catch(() => {})
+    manager.stopDeviceScan().catch(createErrorLogger('Stopping the Bluetooth scan'))
   }
 
-  function fail(error) {
-    if (!isWanted) return
-    after(Math.min(SECOND * 2 ** failures++, MAX_BACKOFF_MS), startScan)
+  function handleError(error) {
+    if (!isEnabled) return
+    schedule(Math.min(SECOND * 2 ** failureCount++, MAX_BACKOFF_MS), startScan)
     onOutcome(error.errorCode)
   }
 
-  function prove() {
-    failures = 0
-    after(RENEW_AFTER_MS, startScan)
+  function handleStableStart() {
+    failureCount = 0
+    schedule(RENEW_AFTER_MS, startScan)
     onOutcome(null)
   }
 
@@ -50,26 +50,26 @@ export function createLastingScan(manager, { onDevice, onOutcome }) {
       (startedAt) => getTimestampMs() - startedAt < STARTS_WINDOW_MS,
     )
     if (recentStarts.length >= MAX_STARTS) {
-      return after(recentStarts[0] + STARTS_WINDOW_MS - getTimestampMs(), startScan)
+      return schedule(recentStarts[0] + STARTS_WINDOW_MS - getTimestampMs(), startScan)
     }
     recentStarts.push(getTimestampMs())
-    after(PROVEN_AFTER_MS, prove)
+    schedule(STABLE_AFTER_MS, handleStableStart)
     // A start with no stop before it leaks the earlier listener, even after an error.
     stopScan()
     manager
       .startDeviceScan(null, SCAN_OPTIONS, (error, device) =>
-        error ? fail(error) : onDevice(device),
+        error ? handleError(error) : onDevice(device),
       )
-      .catch(fail)
+      .catch(handleError)
   }
 
   return {
-    setWanted(value) {
-      if (value === isWanted) return
-      isWanted = value
-      failures = 0
+    setEnabled(value) {
+      if (value === isEnabled) return
+      isEnabled = value
+      failureCount = 0
       clearTimeout(timer)
-      if (isWanted) startScan()
+      if (isEnabled) startScan()
       else stopScan()
     },
   }

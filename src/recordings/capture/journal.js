@@ -2,9 +2,10 @@ import { getTimestampMs } from '../../clock'
 import { ensureDraft, updateRecording } from '../storage/recordingRows'
 import { appendRows } from '../storage/timelineRows'
 import { createTimelineWriter } from '../timeline/writer'
+import { logError } from '../../logger'
 
 /** Keeps a draft and its timeline in the database as the bout goes, so that a crash loses neither. */
-export function openJournal({ library, feed }, draft) {
+export function openJournal({ database, feed }, draft) {
   const startedAt = getTimestampMs()
   const writer = createTimelineWriter(startedAt)
   const unfollow = draft.boxId ? feed.follow(draft.boxId, writer.hear) : null
@@ -19,14 +20,15 @@ export function openJournal({ library, feed }, draft) {
     )
     if (isSaved && unsavedRows.length === 0 && stoppedMs === null) return true
     try {
-      await library.transact(async (db) => {
+      await database.transact(async (db) => {
         await ensureDraft(db, draft)
         await appendRows(db, draft.id, unsavedRows)
         if (stoppedMs !== null) await updateRecording(db, draft.id, { stoppedMs })
       })
       unsavedRows = []
       isSaved = true
-    } catch {
+    } catch (error) {
+      logError('Writing the timeline', error)
       isSaved = false
     }
     return isSaved

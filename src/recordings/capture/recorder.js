@@ -3,50 +3,53 @@ import { judgeFreeSpace } from '../freeSpace'
 import { completeDraft, erase, findCameraFile, keepVideo } from '../saving'
 import { openJournal } from './journal'
 import { startTake } from './take'
+import { createErrorLogger, logError } from '../../logger'
 
 // A capture of at least this duration contains frames, even if the player fails to load its file.
 const NON_EMPTY_CAPTURE_MS = 3 * SECOND
 
 /** Resolves to the draft's `{ durationMs, stoppedMs }`, or to null if the video is unplayable. */
 async function measureVideoTiming({ files, videos }, { videoUri, stoppedMs }, hasCameraSucceeded) {
-  const durationMs = await videos.readDuration(files.getUri(videoUri)).catch(() => 0)
+  const durationMs = await videos
+    .readDuration(files.getUri(videoUri))
+    .catch(createErrorLogger('Reading the duration', 0))
   if (durationMs) return { durationMs, stoppedMs }
   if (!hasCameraSucceeded || stoppedMs < NON_EMPTY_CAPTURE_MS) return null
   // With `stoppedMs` as the fallback duration, their difference is not the camera delay.
   return { durationMs: stoppedMs, stoppedMs: null }
 }
 
-async function save(library, draft, journal, { uri, isHung }) {
-  const cameraUri = uri ?? findCameraFile(library, draft)
-  const videoUri = cameraUri && (await keepVideo(library, draft.id, cameraUri))
+async function save(storage, draft, journal, { uri, isHung }) {
+  const cameraUri = uri ?? findCameraFile(storage, draft)
+  const videoUri = cameraUri && (await keepVideo(storage, draft.id, cameraUri))
   const hasWholeTimeline = await journal.flush()
   const timing =
-    videoUri && (await measureVideoTiming(library, { ...draft, videoUri }, Boolean(uri)))
+    videoUri && (await measureVideoTiming(storage, { ...draft, videoUri }, Boolean(uri)))
 
   if (timing) {
-    const recording = await completeDraft(library, { ...draft, videoUri, ...timing })
+    const recording = await completeDraft(storage, { ...draft, videoUri, ...timing })
     return { recording, problem: hasWholeTimeline ? null : 'timelineCut' }
   }
   // The camera may still finalize the file, so recovery retries it at the next launch.
   const mayContainFrames = isHung || draft.stoppedMs >= NON_EMPTY_CAPTURE_MS
   if (videoUri && mayContainFrames) return { recording: null, problem: 'deferred' }
-  await erase(library, draft.id).catch(() => {})
+  await erase(storage, draft.id).catch(createErrorLogger('Erasing an empty draft'))
   return { recording: null, problem: 'nothingFilmed' }
 }
 
 /** Films one recording at a time into the library. */
-export function createRecorder({ library, feed }) {
+export function createRecorder({ feed, ...storage }) {
   let stopFilming = null
 
-  const getFreeSpace = async () => judgeFreeSpace(await library.files.getFreeBytes())
+  const getFreeSpace = async () => judgeFreeSpace(await storage.files.getFreeBytes())
 
   /**
    * Resolves, once filming has ended and the result is stored, to `{ recording, problem }`.
    * Either can be null. It never rejects.
    */
   async function record({ camera, details, onSaving }) {
-    const draft = { ...details, id: library.createId(), startedAt: new Date().toISOString() }
-    const journal = openJournal({ library, feed }, draft)
+    const draft = { ...details, id: storage.createId(), startedAt: new Date().toISOString() }
+    const journal = openJournal({ database: storage.database, feed }, draft)
     const take = startTake(camera)
     let earlyEnd = null
 
@@ -76,9 +79,10 @@ export function createRecorder({ library, feed }) {
       if (!canGoOn) earlyEnd = 'storageFull'
     }
     try {
-      const { recording, problem } = await save(library, draft, journal, ending)
+      const { recording, problem } = await save(storage, draft, journal, ending)
       return { recording, problem: problem ?? earlyEnd }
-    } catch {
+    } catch (error) {
+      logError('Saving a recording', error)
       return { recording: null, problem: 'deferred' }
     }
   }

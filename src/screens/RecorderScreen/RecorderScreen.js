@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ThemeProvider } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ActionButton, AppBar, EmptyState, LibraryGate, Measured, Screen } from '../../components'
-import { useAppState, useKeepAwake, useServices } from '../../hooks'
+import { useForegroundChange, useKeepAwake, useServices } from '../../hooks'
 import { measureFreeSpace, recorderOpened, selectLibraryStatus } from '../../redux'
 import { themes } from '../../theme'
 import { SECOND } from '../../time'
@@ -14,7 +14,7 @@ function useCameraAccess() {
   const { camera } = useServices()
   const [hasAccess, setHasAccess] = useState(null)
   useEffect(() => void camera.requestAccess().then(setHasAccess), [camera])
-  useAppState('active', () => hasAccess === false && camera.hasAccess().then(setHasAccess))
+  useForegroundChange(() => hasAccess === false && camera.hasAccess().then(setHasAccess))
   return hasAccess
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAppState, useServices } from '../../hooks'
+import { useForegroundChange, useServices } from '../../hooks'
 import { recordBout, selectRecorder, stopRecording } from '../../redux'
 
 /** A take from Start to the screen that follows it, and everything that must end one safely. */
@@ -16,7 +16,7 @@ export default function useFilming(isLandscape) {
   const confirmedExit = useRef(null)
 
   usePreventRemove(isBusy, ({ data }) => setExitInQuestion(data.action))
-  useAppState('background', () => dispatch(stopRecording('interrupted')))
+  useForegroundChange(() => dispatch(stopRecording('interrupted')))
   useEffect(() => (isBusy ? screen.lockOrientation() : undefined), [screen, isBusy])
   useEffect(() => void (exit && navigation.dispatch(exit)), [navigation, exit])
   useEffect(() => () => dispatch(stopRecording('interrupted')), [dispatch])

@@ -30,7 +30,6 @@ const Picture = ({ review, room }) => {
           player={review.player}
           nativeControls={false}
           allowsVideoFrameAnalysis={false}
-          playsInline
           contentFit="contain"
           // Android's default surface ignores the fade of a screen's transition.
           surfaceType="textureView"

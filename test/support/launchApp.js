@@ -1,8 +1,8 @@
 import { createHall } from '../../dev/hall/hall'
-import { camera, files, screen, sharing, storageAdapters, videos } from '../../src/device'
+import { createDevice } from '../../src/device'
+import i18n from '../../src/i18n'
 import {
   createAppCore,
-  openLibrary,
   recordBout,
   recorderOpened,
   selectRecordings,
@@ -18,8 +18,7 @@ export const advanceTime = (ms) => jest.advanceTimersByTimeAsync(ms)
 export function createProcess() {
   phone.killApp()
   const hall = createHall()
-  const device = { ...storageAdapters, camera, files, screen, sharing, videos }
-  return { hall, core: createAppCore({ ...device, scanner: hall.scanner }) }
+  return { hall, core: createAppCore({ ...createDevice(), scanner: hall.scanner }) }
 }
 
 /** Starts the app without its screens. */
@@ -27,7 +26,6 @@ export async function launchApp() {
   const { hall, core } = createProcess()
   const { dispatch, getState } = core.store
   await advanceTime(100)
-  dispatch(openLibrary())
   dispatch(startListening())
   await advanceTime(1000)
 
@@ -37,6 +35,7 @@ export async function launchApp() {
     dispatch,
     getState,
     getToast: () => getState().toast?.message,
+    getToastText: () => i18n.t(`toast.${app.getToast()}`, getState().toast.values),
     getRecordings: () => selectRecordings(getState()),
     readTimeline: () => core.services.library.readTimeline(app.getRecordings()[0].id),
 

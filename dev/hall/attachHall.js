@@ -1,5 +1,5 @@
 /** A device that hears the hall, and whose storage and camera permission the hall can take away. */
-export function underHallControl(hall, device) {
+export function attachHall(hall, device) {
   const { camera, files } = device
   const unlessRefused = (ask) => async () => hall.isCameraAllowed && ask()
 

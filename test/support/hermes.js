@@ -1,0 +1,3 @@
+// Removes what Node has and Hermes lacks, before the app's modules load.
+delete Intl.PluralRules
+delete Intl.Segmenter
