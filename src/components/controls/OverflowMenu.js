@@ -40,7 +40,7 @@ const OverflowMenu = ({ icon = 'dots-vertical', label, items }) => {
             style={[styles.corner, { marginRight: right }]}
             contentContainerStyle={styles.menu}
           >
-            <ScrollView role="menu">
+            <ScrollView role="menu" style={styles.rows}>
               {items.filter(Boolean).map((item) => (
                 <ListRow key={item.title} {...item} role="menuitem" onPress={() => choose(item)} />
               ))}
@@ -54,6 +54,8 @@ const OverflowMenu = ({ icon = 'dots-vertical', label, items }) => {
 
 const useStyles = themedStyles((colors) => ({
   corner: { alignItems: 'flex-end', justifyContent: 'flex-start', padding: 8 },
+  // On a phone, a growing child fills a parent that is sized by its content.
+  rows: { flexGrow: 0 },
   menu: {
     minWidth: 220,
     maxWidth: 300,
