@@ -2,6 +2,7 @@ import { DateTime } from 'luxon'
 
 export const SECOND = 1000
 export const MINUTE = 60 * SECOND
+export const HOUR = 60 * MINUTE
 export const TENTHS_UNDER_MS = 10 * SECOND
 
 function padTwoDigits(value) {

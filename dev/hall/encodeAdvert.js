@@ -3,6 +3,7 @@ import {
   COMPANY_ID,
   HIT_KINDS,
   MAX_HIT_MS,
+  POOL_BOUT_PERIOD,
   PRIORITIES,
   SCORED_LAST,
   WEAPONS,
@@ -49,7 +50,9 @@ export function encodeAdvert(fields) {
     Uint8Array.of(
       ...COMPANY_ID,
       pack(box.sleeping),
-      (PRIORITIES.indexOf(box.priority) << 6) | (WEAPONS.indexOf(box.weapon) << 4) | box.period,
+      (PRIORITIES.indexOf(box.priority) << 6) |
+        (WEAPONS.indexOf(box.weapon) << 4) |
+        (box.isPool ? POOL_BOUT_PERIOD : box.period),
       (pack(box.clockMs === 0, box.onBreak, inCentiseconds, box.clockRunning) << 2) | (time >> 8),
       time,
       Math.min(Math.floor(box.passivityMs / 1000), 99),

@@ -7,9 +7,33 @@ export const HIT_KINDS = [null, 'onTarget', 'offTarget', 'whipover', 'late']
 export const SCORED_LAST = [null, 'left', 'right', 'both']
 export const MAX_HIT_MS = 999
 
+/**
+ * One decoded advert.
+ *
+ * @typedef {object} Reading
+ * @property {'foil' | 'epee' | 'sabre'} weapon
+ * @property {number} period 1 to 9. It is 1 in a pool bout.
+ * @property {boolean} isPool
+ * @property {number} leftScore Likewise `rightScore`.
+ * @property {{ leftOn: boolean, leftOff: boolean, rightOn: boolean, rightOff: boolean }} lights
+ * @property {?{ kind: string, ms: number }} hitLeft Likewise `hitRight`. For a lit lamp, `ms` is
+ *   the hit's age. For a late or whipover hit, it is a fixed duration.
+ * @property {boolean} hideExtraHits
+ * @property {number} clockMs `breakMs` and `priorityMs` are this same clock, or null.
+ * @property {boolean} clockRunning
+ * @property {boolean} clockExpired
+ * @property {?('left' | 'right')} priority
+ * @property {?number} passivityMs
+ * @property {{ yellow: boolean, red: number, black: boolean, pCard: ?string }} cardsLeft
+ *   Likewise `cardsRight`.
+ * @property {boolean} shortLeft Likewise `shortRight`, `faultLeft` and `faultRight`.
+ * @property {?('left' | 'right' | 'both')} triangle The priority side, else who scored last.
+ * @property {boolean} sleeping
+ */
+
 const MAX_PERIOD = 9
 // Newer firmware sends this period value for a pool bout, which has a single period.
-const POOL_BOUT_PERIOD = 15
+export const POOL_BOUT_PERIOD = 15
 const MAX_SCORE = 99
 const MAX_PASSIVITY_S = 99
 
@@ -17,7 +41,7 @@ function isSet(byte, bit) {
   return ((byte >> bit) & 1) === 1
 }
 
-function bits(byte, high, low) {
+function readBits(byte, high, low) {
   return (byte >> low) & ((2 << (high - low)) - 1)
 }
 
@@ -37,34 +61,41 @@ function readPCard(nibble) {
 function readCards(nibble) {
   return {
     yellow: isSet(nibble, 0),
-    red: bits(nibble, 1, 1),
+    red: readBits(nibble, 1, 1),
     black: false,
     pCard: readPCard(nibble),
   }
 }
 
-/** Reads a box's manufacturer data. Returns null for a foreign, short or impossible packet. */
+/**
+ * Decodes a box's manufacturer data. Returns null for a foreign, short or invalid packet.
+ *
+ * @param {Uint8Array} bytes
+ * @returns {?Reading}
+ */
 export function decodeAdvert(bytes) {
   if (bytes.length < ADVERT_LENGTH) return null
   if (bytes[0] !== COMPANY_ID[0] || bytes[1] !== COMPANY_ID[1]) return null
-  const byte = (index) => bytes[COMPANY_ID.length + index]
+  const getByte = (index) => bytes[COMPANY_ID.length + index]
 
-  const priority = PRIORITIES[bits(byte(1), 7, 6)]
-  const weapon = WEAPONS[bits(byte(1), 5, 4)]
-  const period = readPeriod(bits(byte(1), 3, 0))
-  const leftKind = HIT_KINDS[bits(byte(6), 5, 3)]
-  const rightKind = HIT_KINDS[bits(byte(6), 2, 0)]
-  const leftScore = bits(byte(10), 6, 0)
-  const rightScore = bits(byte(11), 6, 0)
+  const priority = PRIORITIES[readBits(getByte(1), 7, 6)]
+  const weapon = WEAPONS[readBits(getByte(1), 5, 4)]
+  const period = readPeriod(readBits(getByte(1), 3, 0))
+  const leftKind = HIT_KINDS[readBits(getByte(6), 5, 3)]
+  const rightKind = HIT_KINDS[readBits(getByte(6), 2, 0)]
+  const leftScore = readBits(getByte(10), 6, 0)
+  const rightScore = readBits(getByte(11), 6, 0)
   if ([priority, weapon, leftKind, rightKind].includes(undefined)) return null
   if (period < 1 || period > MAX_PERIOD || Math.max(leftScore, rightScore) > MAX_SCORE) return null
 
-  const onBreak = isSet(byte(2), 4)
-  const clockMs = ((bits(byte(2), 1, 0) << 8) | byte(3)) * (isSet(byte(2), 3) ? 10 : 1000)
+  const onBreak = isSet(getByte(2), 4)
+  const clockMs =
+    ((readBits(getByte(2), 1, 0) << 8) | getByte(3)) * (isSet(getByte(2), 3) ? 10 : 1000)
 
   return {
     weapon,
     period,
+    isPool: readBits(getByte(1), 3, 0) === POOL_BOUT_PERIOD,
     leftScore,
     rightScore,
     lights: {
@@ -73,23 +104,24 @@ export function decodeAdvert(bytes) {
       rightOn: rightKind === 'onTarget',
       rightOff: rightKind === 'offTarget',
     },
-    hitLeft: readHit(leftKind, (bits(byte(7), 6, 0) << 3) | bits(byte(8), 7, 5)),
-    hitRight: readHit(rightKind, (bits(byte(8), 2, 0) << 7) | bits(byte(9), 7, 1)),
-    hideExtraHits: isSet(byte(6), 6),
+    hitLeft: readHit(leftKind, (readBits(getByte(7), 6, 0) << 3) | readBits(getByte(8), 7, 5)),
+    hitRight: readHit(rightKind, (readBits(getByte(8), 2, 0) << 7) | readBits(getByte(9), 7, 1)),
+    hideExtraHits: isSet(getByte(6), 6),
     clockMs,
-    clockRunning: isSet(byte(2), 2),
-    clockExpired: isSet(byte(2), 5),
+    clockRunning: isSet(getByte(2), 2),
+    clockExpired: isSet(getByte(2), 5),
     breakMs: onBreak ? clockMs : null,
     priority,
     priorityMs: priority && !onBreak ? clockMs : null,
-    passivityMs: Math.min(byte(4), MAX_PASSIVITY_S) * 1000 || null,
-    cardsLeft: readCards(bits(byte(12), 3, 0)),
-    cardsRight: readCards(bits(byte(12), 7, 4)),
-    shortLeft: isSet(byte(5), 5),
-    shortRight: isSet(byte(5), 4),
-    faultLeft: isSet(byte(5), 3),
-    faultRight: isSet(byte(5), 2),
-    triangle: priority ?? SCORED_LAST[bits(byte(10), 7, 7) | (bits(byte(11), 7, 7) << 1)],
-    sleeping: isSet(byte(0), 0),
+    passivityMs: Math.min(getByte(4), MAX_PASSIVITY_S) * 1000 || null,
+    cardsLeft: readCards(readBits(getByte(12), 3, 0)),
+    cardsRight: readCards(readBits(getByte(12), 7, 4)),
+    shortLeft: isSet(getByte(5), 5),
+    shortRight: isSet(getByte(5), 4),
+    faultLeft: isSet(getByte(5), 3),
+    faultRight: isSet(getByte(5), 2),
+    triangle:
+      priority ?? SCORED_LAST[readBits(getByte(10), 7, 7) | (readBits(getByte(11), 7, 7) << 1)],
+    sleeping: isSet(getByte(0), 0),
   }
 }

@@ -1,3 +1,10 @@
+/**
+ * A box's state as it is drawn and stored: a Reading with timers in tenths, no hit ages, wiring
+ * flags that outlast their flicker, and `highlight`. The functions here accept either shape.
+ *
+ * @typedef {import('./advert').Reading & { highlight: ?('left' | 'right' | 'both') }} Bout
+ */
+
 export const SIDES = ['left', 'right']
 
 /** The names of each side's fields in a bout. `on` and `off` are inside `lights`. */
@@ -43,16 +50,31 @@ export function getLight({ lights }, side) {
 }
 
 /** The lamp that came on between two states, if any. */
-export function getRisenLight(before, after, side) {
-  const light = getLight(after, side)
-  return light === getLight(before, side) ? null : light
+export function getRisenLight(previousBout, nextBout, side) {
+  const light = getLight(nextBout, side)
+  return light === getLight(previousBout, side) ? null : light
 }
 
 /** Whose score differs: 'left', 'right', 'both' or null. */
-export function getChangedScoreSide(before, after) {
-  const right = before.rightScore !== after.rightScore
-  if (before.leftScore !== after.leftScore) return right ? 'both' : 'left'
+export function getChangedScoreSide(previousBout, nextBout) {
+  const right = previousBout.rightScore !== nextBout.rightScore
+  if (previousBout.leftScore !== nextBout.leftScore) return right ? 'both' : 'left'
   return right ? 'right' : null
+}
+
+export function getScore({ leftScore, rightScore }) {
+  return { leftScore, rightScore }
+}
+
+/** Returns the points that `side` gained, or a negative number for points removed. */
+export function getScoreGain(previousBout, nextBout, side) {
+  return nextBout[FIELDS[side].score] - previousBout[FIELDS[side].score]
+}
+
+/** Returns 'left', 'right', or null for a tie. */
+export function getLeader({ leftScore, rightScore }) {
+  if (leftScore === rightScore) return null
+  return leftScore > rightScore ? 'left' : 'right'
 }
 
 export function getTotalScore(bout) {
@@ -79,7 +101,11 @@ export function getClockPhase(bout) {
 }
 
 /** Whether the referee reset the box, as opposed to taking back the only point. */
-export function isCleared(before, after) {
-  if (getTotalScore(after) > 0 || getTotalScore(before) === 0) return false
-  return getTopScore(before) > 1 || after.clockMs > before.clockMs || after.period < before.period
+export function isCleared(previousBout, nextBout) {
+  if (getTotalScore(nextBout) > 0 || getTotalScore(previousBout) === 0) return false
+  return (
+    getTopScore(previousBout) > 1 ||
+    nextBout.clockMs > previousBout.clockMs ||
+    nextBout.period < previousBout.period
+  )
 }

@@ -12,6 +12,7 @@ test('reads a whole advert', () => {
   expect(decodeAdvert(EXAMPLE)).toEqual({
     weapon: 'epee',
     period: 2,
+    isPool: false,
     leftScore: 7,
     rightScore: 5,
     lights: { leftOn: true, leftOff: false, rightOn: false, rightOff: false },
@@ -55,7 +56,7 @@ test.each([
     { hitLeft: { kind: 'late' }, lights: { leftOn: false } },
   ],
   ['a hit time over the cap', 7, 0x7f, { hitLeft: { ms: 999 } }],
-  ['a pool bout as period 1', 1, 0b0001_1111, { period: 1, weapon: 'epee' }],
+  ['a pool bout as period 1', 1, 0b0001_1111, { period: 1, isPool: true, weapon: 'epee' }],
   ['a double', 11, 0x85, { triangle: 'both', rightScore: 5 }],
   ['every card at once', 12, 0x0f, { cardsLeft: { yellow: true, red: 1, pCard: 'red' } }],
 ])('reads %s', (name, index, value, fields) => {

@@ -4,6 +4,7 @@ const NO_CARDS = { yellow: false, red: 0, black: false, pCard: null }
 
 // Part of the stored format: a field with this value is left out of a row. Never change one.
 const UNSAID = {
+  isPool: false,
   highlight: null,
   lights: { leftOn: false, leftOff: false, rightOn: false, rightOff: false },
   hitLeft: null,

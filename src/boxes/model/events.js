@@ -1,0 +1,91 @@
+import { SECOND } from '../../time'
+import { MAX_HIT_MS } from '../advert'
+import {
+  FIELDS,
+  getChangedScoreSide,
+  getClockPhase,
+  getLight,
+  getScoreGain,
+  getTopScore,
+  getTotalScore,
+  SIDES,
+} from '../bout'
+
+/**
+ * @typedef {object} BoutEvent
+ * @property {'light' | 'point' | 'correction' | 'swap' | 'card' | 'clear' | 'undoneClear' |
+ *   'break' | 'period' | 'gap'} type
+ * @property {number} timestampMs
+ * @property {import('../bout').Bout} bout The state just after the event.
+ * @property {'left' | 'right'} [side] Set for lights, cards and score changes.
+ * @property {string} [kind] A light's 'onTarget' or 'offTarget', or a card's 'yellow' or 'red'.
+ * @property {boolean} [wasClockRunning] The light came during fencing, not during a halt.
+ * @property {number} [gain] The change in the score of `side`.
+ * @property {boolean} [isAfterGap] The score changed at an unknown time in the preceding gap.
+ */
+
+/** Lights closer together than this belong to one fencing action. */
+export const ACTION_DURATION_MS = SECOND
+
+const MAX_CORRECTED_POINTS = 2
+
+function hasHitAgeRestarted(previousHit, nextHit, elapsedMs) {
+  // Old firmware always sends an age of 0, and stored bouts have none.
+  const hasExactAge = nextHit?.ms > 0 && nextHit.ms < MAX_HIT_MS
+  return hasExactAge && previousHit.ms + elapsedMs - nextHit.ms >= ACTION_DURATION_MS
+}
+
+/** Returns the kind of light that a new hit lit on `side`, even if the lamp was never seen off. */
+export function findNewLight(previousBout, nextBout, side, elapsedMs) {
+  const kind = getLight(nextBout, side)
+  if (!kind || kind !== getLight(previousBout, side)) return kind
+  const { hit } = FIELDS[side]
+  return hasHitAgeRestarted(previousBout[hit], nextBout[hit], elapsedMs) ? kind : null
+}
+
+function findNewCard(previousBout, nextBout, side) {
+  const previousCards = previousBout[FIELDS[side].cards]
+  const nextCards = nextBout[FIELDS[side].cards]
+  if (nextCards.red > previousCards.red) return 'red'
+  if (nextCards.yellow && !previousCards.yellow) return 'yellow'
+  return nextCards.pCard === previousCards.pCard ? null : nextCards.pCard
+}
+
+/** Returns the lights, cards, breaks and periods that began between two readings. */
+export function findBoardEvents(previousBout, nextBout, elapsedMs) {
+  const events = []
+  for (const side of SIDES) {
+    const light = findNewLight(previousBout, nextBout, side, elapsedMs)
+    const card = findNewCard(previousBout, nextBout, side)
+    const wasClockRunning = previousBout.clockRunning && previousBout.breakMs === null
+    if (light) events.push({ type: 'light', side, kind: light, wasClockRunning })
+    if (card) events.push({ type: 'card', side, kind: card })
+  }
+  if (getClockPhase(nextBout) === 'break' && getClockPhase(previousBout) !== 'break') {
+    events.push({ type: 'break' })
+  }
+  if (nextBout.period !== previousBout.period) events.push({ type: 'period' })
+  return events
+}
+
+function isClear(previousBout, nextBout, isAfterGap) {
+  const removedPointCount = getTotalScore(previousBout) - getTotalScore(nextBout)
+  const wasReset = nextBout.clockMs > previousBout.clockMs || nextBout.period < previousBout.period
+  // Removing the only point also gives 0–0, but leaves the clock alone.
+  if (getTotalScore(nextBout) === 0) return getTopScore(previousBout) > 1 || wasReset
+  return (
+    isAfterGap &&
+    (removedPointCount > MAX_CORRECTED_POINTS || nextBout.period < previousBout.period)
+  )
+}
+
+/** Returns 'clear', 'swap', 'point', 'correction', or null if the score is unchanged. */
+export function classifyScoreChange(previousBout, nextBout, isAfterGap) {
+  if (!getChangedScoreSide(previousBout, nextBout)) return null
+  if (isClear(previousBout, nextBout, isAfterGap)) return 'clear'
+  const isMirrored =
+    nextBout.leftScore === previousBout.rightScore && nextBout.rightScore === previousBout.leftScore
+  if (isMirrored) return 'swap'
+  const gains = SIDES.map((side) => getScoreGain(previousBout, nextBout, side))
+  return gains.every((gain) => gain >= 0 && (gain <= 1 || isAfterGap)) ? 'point' : 'correction'
+}
