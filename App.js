@@ -3,12 +3,12 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import * as SplashScreen from 'expo-splash-screen'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { Portal, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider, useDispatch } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
-import { Appearance, ErrorBoundary, FocusGate, Toasts } from './src/components'
+import { Appearance, ErrorBoundary, ScreenHost, Toasts } from './src/components'
 import { ServicesContext } from './src/hooks'
 import { startListening } from './src/redux'
 import {
@@ -30,8 +30,8 @@ const Stack = createStackNavigator()
 // A swipe from the edge would fight with scrubbing, and with a hand that holds the camera.
 const NO_SWIPE_BACK = { gestureEnabled: false }
 
-function gateScreen({ navigation, children }) {
-  return <FocusGate navigation={navigation}>{children}</FocusGate>
+function renderScreenLayout({ children }) {
+  return <ScreenHost>{children}</ScreenHost>
 }
 
 const Screens = ({ containerProps, screenOptions }) => {
@@ -42,7 +42,7 @@ const Screens = ({ containerProps, screenOptions }) => {
     <NavigationContainer theme={theme.navigation} {...containerProps}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation, ...screenOptions }}
-        screenLayout={gateScreen}
+        screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Scanner" component={ScannerScreen} />
         <Stack.Screen name="SingleBox" component={SingleBoxScreen} />
@@ -68,9 +68,7 @@ const RunningApp = ({ navigation }) => {
   return (
     <>
       <ErrorBoundary>
-        <Portal.Host>
-          <Screens {...navigation} />
-        </Portal.Host>
+        <Screens {...navigation} />
       </ErrorBoundary>
       <Toasts />
     </>

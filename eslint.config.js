@@ -4,7 +4,16 @@ const prettier = require('eslint-config-prettier')
 const globals = require('globals')
 
 // Each layer may import only the layers after it.
-const LAYERS = ['screens', 'components', 'hooks', 'redux', 'i18n', 'recordings', 'boxes']
+const LAYERS = [
+  'screens',
+  'components',
+  'hooks',
+  'redux',
+  'i18n',
+  'scoreboard',
+  'recordings',
+  'boxes',
+]
 const FOUNDATIONS = [
   'theme',
   'clock.js',
@@ -70,10 +79,10 @@ module.exports = defineConfig([
   { files: ['src/logger.js'], rules: { 'no-console': 'off' } },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': 'off' } },
   {
-    files: ['src/boxes/**', 'src/recordings/**'],
+    files: ['src/boxes/**', 'src/recordings/**', 'src/scoreboard/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [ownBarrel, framework] }] },
   },
-  { files: ['test/**', 'bench/sync.js'], languageOptions: { globals: globals.jest } },
+  { files: ['test/**', 'bench/simulations.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.config.js', '{test,e2e,bench,scripts,plugins}/**'],
     languageOptions: { globals: globals.node },

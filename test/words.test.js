@@ -19,8 +19,8 @@ test.each([
   ['fr', 2, 'plural'],
   ['en', 0, 'plural'],
 ])('in %s, a count of %i is %s', (lng, count, expected) => {
-  const forms = { defaultValue_one: 'singular', defaultValue_other: 'plural' }
-  expect(i18n.t('anyKey', { lng, count, ...forms })).toBe(expected)
+  i18n.addResources(lng, 'test', { form_one: 'singular', form_other: 'plural' })
+  expect(i18n.t('test:form', { lng, count })).toBe(expected)
 })
 
 test.each([
@@ -60,6 +60,8 @@ test.each([
   ['  a   b ', null],
   ['e\u0301e\u0301🤺', null],
   ['abcd', 'tooLong'],
-])('the name %j, where three characters fit, has the problem %s', (text, problem) => {
-  expect(validateName(text, 3)).toBe(problem)
+  ['🇫🇷🇬🇧👨‍👩‍👧', null],
+  ['\u200b \u3164\u00ad', 'empty'],
+])('the name %j, where three characters fit, has the error code %s', (text, expected) => {
+  expect(validateName(text, 3)).toBe(expected)
 })

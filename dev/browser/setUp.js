@@ -29,7 +29,8 @@ export function setUpApp() {
   const disk = createDisk()
   const screen = createScreen()
   const filmedAddress = () =>
-    core.services.feed.addressOf(selectRecorder(core.store.getState()).boxId)
+    core.services.feed.getLastConfirmedAdvert(selectRecorder(core.store.getState()).boxId ?? '')
+      ?.address
 
   const core = createAppCore(
     attachHall(hall, {

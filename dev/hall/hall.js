@@ -20,6 +20,7 @@ export function createHall(seed = 1) {
   const random = createRandom(seed)
   const air = createEmitter()
   const radioChanges = createEmitter()
+  const foregroundChanges = createEmitter()
   let ticker = null
 
   const scanner = createBoxScanner(({ reportPacket, reportUnavailableReason }) => {
@@ -58,6 +59,18 @@ export function createHall(seed = 1) {
     setBluetooth(setting) {
       hall.bluetooth = setting
       radioChanges.emit()
+    },
+
+    onForegroundChange: foregroundChanges.subscribe,
+
+    /** Skips `durationMs` as a sleeping phone does. The boxes fence on, and change their addresses. */
+    lockPhone(durationMs) {
+      const getRealTime = Date.now
+      foregroundChanges.emit(false)
+      for (const box of hall.boxes) box.address = random.address()
+      Date.now = () => getRealTime() + durationMs
+      foregroundChanges.emit(true)
+      Date.now = getRealTime
     },
 
     /** Switches a box on. With a `target` score it fences by itself. */

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js'
 import { decodeAdvert } from '../../src/boxes/advert'
 
-import { createTracker } from '../../src/boxes/tracker'
+import { createBoutDisplay } from '../../src/boxes/displayedBout'
 import { createTimelineWriter } from '../../src/recordings/timeline/writer'
 import { fenceAllDay, fenceBout } from './fencing'
 import { createRandom } from './random'
@@ -14,9 +14,7 @@ import { createSimulatedBox } from './simulatedBox'
 export function sampleTimeline({ weapon = 'foil', target = 15, minutes, seed = 1 }) {
   const box = createSimulatedBox({ strip: 1, weapon })
   const writer = createTimelineWriter(0)
-  const tracker = createTracker((before, at) =>
-    writer.hear({ at, bout: tracker.view.bout, reading: tracker.reading }),
-  )
+  const display = createBoutDisplay()
   const rows = []
   let at = 0
   let endMs = minutes ? minutes * 60_000 : Infinity
@@ -31,8 +29,8 @@ export function sampleTimeline({ weapon = 'foil', target = 15, minutes, seed = 1
     box.advanceTo(at)
     const reading = decodeAdvert(toByteArray(box.packet().data))
     if (minutes) reading.clockMs = 9900 - (at % 9900)
-    tracker.hear({ reading, at })
-    tracker.updateView(at)
+    display.addReading(reading, at)
+    writer.hear({ at, bout: display.getBout(at), reading })
     rows.push(...writer.take(at))
   }
   return { rows: [...rows, ...writer.take()], durationMs: endMs }

@@ -30,9 +30,14 @@ export function createSimulatedBox({ strip, address, rssi = -60, at = 0, ...fiel
     rssi,
     state,
     isSilent: false,
+    /** What the scripts know and adverts do not say. Simulations check the app against it. */
+    truth: { result: null, isBoutOver: false, isChangingFencers: false },
 
     set: (changes) => void Object.assign(state, changes),
-    clear: () => box.set(FRESH_BOUT),
+    clear() {
+      box.set(FRESH_BOUT)
+      box.truth.isBoutOver = false
+    },
     lightsOut: () => box.set({ hitLeft: null, hitRight: null }),
 
     hit(side, kind = 'onTarget', frozenMs = null) {

@@ -20,4 +20,9 @@ export const TOURNAMENT = [
   },
   { weapon: 'foil', target: 15, leftScore: 3, rightScore: 7, clockMs: 41_000 },
   { weapon: 'epee', target: 5 },
-].map((fields, index) => ({ strip: index + 1, rssi: -54 - index * 4, ...fields }))
+].map((fields, index) => ({
+  strip: index + 1,
+  rssi: -54 - index * 4,
+  isPool: fields.target === 5,
+  ...fields,
+}))

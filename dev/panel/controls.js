@@ -1,12 +1,13 @@
 import { FIELDS, SIDES } from '../../src/boxes/bout'
-import { fenceAllDay, lightsOutSoon } from '../hall/fencing'
+import { MINUTE } from '../../src/time'
+import { fenceAllDay, clearLightsAfterDelay } from '../hall/fencing'
 
 const NEXT_P_CARD = { none: 'yellow', yellow: 'red', red: null }
 const NEXT_WEAPON = { foil: 'epee', epee: 'sabre', sabre: 'foil' }
 
 function light(box, side, kind, frozenMs) {
   box.hit(side, kind, frozenMs)
-  box.play(lightsOutSoon(box))
+  box.play(clearLightsAfterDelay(box))
 }
 
 function toggle(box, label, field) {
@@ -73,7 +74,8 @@ function radioControls(hall, box) {
     { label: 'New address', run: () => (box.address = hall.random.address()) },
     {
       label: 'Add a twin',
-      run: () => hall.addBox({ strip: box.strip, weapon: 'sabre', target: 15 }),
+      run: () =>
+        hall.addBox({ strip: box.strip, rssi: box.rssi, weapon: box.state.weapon, target: 5 }),
     },
   ]
 }
@@ -91,6 +93,10 @@ function phoneControls(hall) {
   })
 
   return [
+    ...[2, 20].map((minutes) => ({
+      label: `Lock the phone ${minutes} min`,
+      run: () => hall.lockPhone(minutes * MINUTE),
+    })),
     bluetooth('Bluetooth off', 'off'),
     bluetooth('Bluetooth refused', 'denied'),
     bluetooth('Location off', 'locationOff'),
@@ -111,7 +117,7 @@ function asReferee(hall, box, controls) {
     ...control,
     run: () =>
       hall.work(box, () => {
-        box.play(lightsOutSoon(box))
+        box.play(clearLightsAfterDelay(box))
         control.run()
       }),
   }))

@@ -7,7 +7,7 @@ import { createEmitter } from '../emitter'
  * @property {() => void} start Asks for permission if need be, then listens until `stop`.
  * @property {() => void} stop
  * @property {() => void} retry Asks for permission again.
- * @property {() => void} openSettings Opens the system page that removes the present unavailableReason.
+ * @property {() => void} openSettings Opens the system page that can make Bluetooth available.
  * @property {(listener: (raw: Packet) => void) => Function} onPacket
  * @property {(listener: () => void) => Function} onStateChange
  * @property {'on' | 'off' | 'denied'} bluetoothState
@@ -29,11 +29,11 @@ const STATE_BY_UNAVAILABLE_REASON = {
 }
 
 /**
- * Builds a BoxScanner. `drive` gets the two ways to report, and returns the four commands.
+ * Builds a BoxScanner. `createDriver` receives the two report functions, and returns the commands.
  *
  * @returns {BoxScanner}
  */
-export function createBoxScanner(drive) {
+export function createBoxScanner(createDriver) {
   const packets = createEmitter()
   const stateChanges = createEmitter()
 
@@ -49,7 +49,7 @@ export function createBoxScanner(drive) {
     unavailableReason: null,
     onPacket: packets.subscribe,
     onStateChange: stateChanges.subscribe,
-    ...drive({ reportPacket: packets.emit, reportUnavailableReason }),
+    ...createDriver({ reportPacket: packets.emit, reportUnavailableReason }),
   }
   return scanner
 }

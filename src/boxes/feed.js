@@ -1,199 +1,176 @@
-import { toByteArray } from 'base64-js'
-import { createEmitter } from '../emitter'
+import isEqual from 'fast-deep-equal'
 import { getTimestampMs } from '../clock'
-import { MINUTE, SECOND } from '../time'
-import { ADVERT_LENGTH, decodeAdvert } from './advert'
-import { compareBoxIds } from './boxId'
-import { isInRange, UNLISTED_AFTER_MS } from './presence'
+import { SECOND } from '../time'
+import { getTwinNumber } from './boxId'
+import { createBoxViews } from './boxViews'
+import { createAddressRegistry } from './identity/addressRegistry'
+import { getLastConfirmedSource } from './identity/stripGroup'
+import { decodePayload, hasBoxCompanyId } from './payload'
 import { createPublisher } from './publisher'
-import { createReferenceCounter } from './referenceCounter'
-import { createRoster } from './roster'
-import { createTracker, UNHEARD_BOX } from './tracker'
+import { createSubscriptions } from './subscriptions'
 
-export const MAX_LISTED_BOXES = 200
-
-const TICK_MS = 100
+const TICK_INTERVAL_MS = 100
+const MAINTENANCE_INTERVAL_MS = 5 * SECOND
 const HALL_QUIET_AFTER_MS = 10 * SECOND
-// Long enough to know twins apart again after the phone has been in a pocket.
-const FORGOTTEN_AFTER_MS = 15 * MINUTE
-
-const ADVERT_CHARACTERS = (ADVERT_LENGTH / 3) * 4
-
-/** Looks for the company ID as base64 spells it, so a foreign advert is dropped undecoded. */
-function isFromBox(data) {
-  return data && data[0] === 'i' && data[1] === 'A' && data[2] >= '4' && data[2] <= '7'
-}
-
-function decode(data) {
-  if (data.length < ADVERT_CHARACTERS) return null
-  return decodeAdvert(toByteArray(data.slice(0, ADVERT_CHARACTERS)))
-}
-
-/** A box's bout, or null when it has no signal. */
-export function getLiveBout({ bout, presence }) {
-  return isInRange(presence) ? bout : null
-}
 
 /**
- * The way from raw packets to what is drawn: drop foreign, skip unchanged, decode, identify, track.
- * `profileOf(boxId)` gives the user's saved profile of a box, if there is one.
+ * The path from raw packets to what is drawn: drop foreign, skip unchanged, decode, identify, track.
+ *
+ * @param {object} options
+ * @param {(boxId: string) => ?object} options.getProfile
+ * @param {(boxId: string) => ?number} options.getTargetScore
+ * @param {(batch: { views: object[], facts: ?object }) => void} options.onChange
+ * @param {(previousId: string, nextId: string) => void} options.onBoxIdChange
+ * @param {(snapshotsById: object) => void} options.onSnapshots
  */
-export function createFeed({ profileOf, onChange, onAddress }) {
+export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange, onSnapshots }) {
   const counters = { decoded: 0, bad: 0, foreign: 0, ignored: 0 }
-  const trackers = new Map()
-  const listed = new Set()
-  const visibleBoxes = createReferenceCounter()
-  const followers = new Set()
-  const moves = createEmitter()
   const publisher = createPublisher(onChange)
-  const roster = createRoster({ isRecording: isFollowed, onAdvert: track, onAddress, onMove: move })
-  let quietSince = getTimestampMs()
-  let isQuiet = false
+  const subscriptions = createSubscriptions()
+  const isWatched = (boxId) => getProfile(boxId)?.watched
+  const views = createBoxViews({ publisher, subscriptions, isWatched, getTargetScore })
+  const registry = createAddressRegistry({
+    hasProfile: (boxId) => Boolean(getProfile(boxId)),
+    isRecorded: subscriptions.isRecorded,
+    isSubscribed: subscriptions.isSubscribed,
+    onSourceAssigned: handleSourceAssigned,
+    onRetraction: handleRetraction,
+    onBoxRemoved: handleBoxRemoved,
+    onIdentityChange: () => void (hasIdentityChanged = true),
+  })
+  const facts = { isQuiet: false, unconfirmedIds: [] }
+  // Null during a gap: the background, sleep, Bluetooth off, or before the start.
+  let listeningSinceMs = null
+  let lastAdvertMs = -Infinity
+  let hasIdentityChanged = false
 
-  function isFollowed(boxId) {
-    return followers.size > 0 && [...followers].some((follower) => follower.boxId === boxId)
+  function deliverAdvert(source, advert) {
+    if (!views.addAdvert(source.box.id, advert, source.rssi)) counters.ignored++
   }
 
-  /** Views are computed only for boxes that a screen or a recording subscribes to. */
-  function hasSubscribers(boxId) {
-    return visibleBoxes.has(boxId) || isFollowed(boxId)
+  function handleSourceAssigned({ source }) {
+    const adverts = source.bufferedAdverts.splice(0)
+    if (adverts.length === 0 && source.firstAdvert) adverts.push(source)
+    adverts.forEach((advert) => deliverAdvert(source, advert))
+    hasIdentityChanged = true
   }
 
-  function refreshView(boxId) {
-    trackers.get(boxId)?.updateView(getTimestampMs())
+  function handleRetraction(boxId, trueSource) {
+    for (const { onRetraction } of subscriptions.listSubscribers(boxId))
+      onRetraction?.(trueSource.timestampMs)
+    views.resetBox(boxId, trueSource.firstAdvert && trueSource, getTimestampMs())
   }
 
-  function tell({ boxId, listener }, at) {
-    const { view = UNHEARD_BOX, reading } = trackers.get(boxId) ?? {}
-    listener({ at, bout: getLiveBout(view), reading })
+  function handleBoxRemoved(boxId, successorId) {
+    views.removeBox(boxId)
+    hasIdentityChanged = true
+    if (!successorId) return
+    onBoxIdChange(boxId, successorId)
+    subscriptions.changeBoxId(boxId, successorId)
   }
 
-  function addTracker(boxId) {
-    const tracker = createTracker((before, at) => {
-      for (const follower of followers) {
-        const isNews = follower.boxId === boxId && getLiveBout(tracker.view) !== getLiveBout(before)
-        if (isNews) tell(follower, at)
-      }
-      publisher.setView(boxId, tracker.view, before)
-    })
-    trackers.set(boxId, tracker)
-    return tracker
-  }
-
-  function publishList() {
-    publisher.setFacts({ listedIds: [...listed].sort(compareBoxIds) })
-  }
-
-  function setQuiet(value) {
-    if (value !== isQuiet) publisher.setFacts({ isQuiet: value })
-    isQuiet = value
-  }
-
-  function restartQuietWait(at = getTimestampMs()) {
-    quietSince = at
-    setQuiet(false)
-  }
-
-  function remove(boxId) {
-    if (listed.delete(boxId)) publishList()
-    if (trackers.delete(boxId)) publisher.removeView(boxId)
-  }
-
-  function forgetUnlessWanted(boxId) {
-    if (profileOf(boxId) || isFollowed(boxId)) return
-    roster.forget(boxId)
-    remove(boxId)
-  }
-
-  function hasRoomFor(boxId) {
-    return listed.size < MAX_LISTED_BOXES || profileOf(boxId)?.watched || isFollowed(boxId)
-  }
-
-  function track(boxId, advert) {
-    const isNew = !listed.has(boxId)
-    if (isNew && !hasRoomFor(boxId)) {
-      counters.ignored++
-      return forgetUnlessWanted(boxId)
-    }
-    const tracker = trackers.get(boxId) ?? addTracker(boxId)
-    tracker.hear(advert)
-    if (isNew || hasSubscribers(boxId)) tracker.updateView(advert.at)
-    if (isNew) {
-      listed.add(boxId)
-      publishList()
-    }
-  }
-
-  function move(from, to) {
-    for (const follower of followers) if (follower.boxId === from) follower.boxId = to
-    moves.emit({ from, to })
-    remove(from)
-  }
-
-  function hear({ address, name, rssi, data }) {
-    if (!isFromBox(data)) return void counters.foreign++
-    const last = roster.lastAdvertFrom(address)
-    const reading = last?.data === data ? last.reading : decode(data)
+  function handlePacket(packet) {
+    if (!hasBoxCompanyId(packet.data)) return void counters.foreign++
+    const knownSource = registry.getSource(packet.address)
+    const reading =
+      knownSource?.data === packet.data ? knownSource.reading : decodePayload(packet.data)
     if (!reading) return void counters.bad++
+    if (listeningSinceMs === null) return
 
-    const at = getTimestampMs()
     counters.decoded++
-    roster.hear({ address, name, rssi, data, reading, at })
-    restartQuietWait(at)
+    lastAdvertMs = getTimestampMs()
+    const source = registry.addAdvert(packet, reading, lastAdvertMs)
+    if (source) deliverAdvert(source, source)
+    publisher.endBatch()
   }
 
-  function tick() {
-    const at = getTimestampMs()
-    roster.settle(at)
-    trackers.forEach((tracker, boxId) => {
-      if (hasSubscribers(boxId)) tracker.updateView(at)
-      const silentMs = at - tracker.lastHeardAt
-      if (silentMs >= UNLISTED_AFTER_MS && listed.delete(boxId)) publishList()
-      if (silentMs >= FORGOTTEN_AFTER_MS) forgetUnlessWanted(boxId)
-    })
-    setQuiet(at - quietSince >= HALL_QUIET_AFTER_MS)
+  function updateFact(name, value) {
+    if (!isEqual(facts[name], value)) publisher.setFacts({ [name]: value })
+    facts[name] = value
+  }
+
+  function updateBoxes() {
+    const timestampMs = getTimestampMs()
+    if (listeningSinceMs !== null) registry.updateAssignments(timestampMs, listeningSinceMs)
+    for (const boxId of subscriptions.listBoxIds()) views.updateView(boxId, timestampMs)
+    views.unlistSilentBoxes(timestampMs)
+    const quietSinceMs = Math.max(lastAdvertMs, listeningSinceMs ?? timestampMs)
+    updateFact('isQuiet', timestampMs - quietSinceMs >= HALL_QUIET_AFTER_MS)
+    if (hasIdentityChanged) {
+      hasIdentityChanged = false
+      updateFact('unconfirmedIds', registry.listUnconfirmedIds())
+      onSnapshots(registry.createSnapshots(timestampMs))
+    }
+    publisher.endBatch()
+  }
+
+  function publishIdentityChange() {
+    hasIdentityChanged = true
+    updateBoxes()
+    publisher.flushChanges()
+  }
+
+  function runMaintenance() {
+    if (listeningSinceMs === null) return
+    registry.removeExpiredEntries(getTimestampMs(), listeningSinceMs)
+    // Only twins need their latest bouts after a crash.
+    const snapshotsById = registry.createSnapshots(getTimestampMs())
+    if (Object.keys(snapshotsById).some((boxId) => getTwinNumber(boxId) > 1))
+      onSnapshots(snapshotsById)
   }
 
   return {
-    /** Takes a scanner's packets until the returned function is called. */
-    listenTo(scanner) {
-      const unsubscribe = scanner.onPacket(hear)
-      const stopPublishing = publisher.start()
-      const ticker = setInterval(tick, TICK_MS)
-      restartQuietWait()
+    /** Handles the packets of `scanner`. Returns the function that disconnects it. */
+    connectScanner(scanner) {
+      const cleanups = [scanner.onPacket(handlePacket), publisher.startTimer()]
+      const timers = [
+        setInterval(updateBoxes, TICK_INTERVAL_MS),
+        setInterval(runMaintenance, MAINTENANCE_INTERVAL_MS),
+      ]
       return () => {
-        unsubscribe()
-        stopPublishing()
-        clearInterval(ticker)
+        cleanups.forEach((cleanup) => cleanup())
+        timers.forEach((timer) => clearInterval(timer))
       }
     },
 
-    /** Tells a box's bout now and at every change, ahead of any batching. */
-    follow(boxId, listener) {
-      const follower = { boxId, listener }
-      refreshView(boxId)
-      followers.add(follower)
-      tell(follower, getTimestampMs())
-      return () => void followers.delete(follower)
+    /** Starts or ends a gap. Silence during a gap is no evidence about a box's identity. */
+    setListening(isListening) {
+      if (!isListening) registry.startGap()
+      listeningSinceMs = isListening ? (listeningSinceMs ?? getTimestampMs()) : null
+      publishIdentityChange()
     },
 
-    /** Publishes the views of `boxIds` now and on every change. Returns the unsubscribe function. */
-    subscribeToViews(boxIds) {
-      boxIds.forEach(visibleBoxes.increment)
-      boxIds.forEach(refreshView)
-      publisher.flush()
-      return () => boxIds.forEach(visibleBoxes.decrement)
+    /**
+     * Publishes the view of `boxId` now and on every change. Returns the unsubscribe function.
+     *
+     * @param {import('./subscriptions').BoxSubscriber} [subscriber]
+     */
+    subscribe(boxId, subscriber) {
+      const unsubscribe = subscriptions.subscribe(boxId, subscriber)
+      views.updateView(boxId, getTimestampMs(), Boolean(subscriber?.onReading))
+      publisher.flushChanges()
+      return unsubscribe
     },
 
-    /** Tells when a box takes another ID: its name came late, or its strip number was changed. */
-    onMove: moves.subscribe,
-    remember: roster.remember,
-    addressOf: roster.addressOf,
-    restartQuietWait,
-    refresh() {
-      tick()
-      publisher.flush()
+    /** Call when the user has saved a profile for `boxId`. */
+    establishBox(boxId) {
+      registry.establishBox(boxId, getTimestampMs())
+      publishIdentityChange()
     },
-    readCounters: () => ({ ...counters, retained: trackers.size + roster.countEntries() }),
+
+    /** Records that `boxId` is the bout now shown as `shownAsId`, or none of them for null. */
+    confirmBox(boxId, shownAsId) {
+      registry.confirmBox(boxId, shownAsId, getTimestampMs())
+      publishIdentityChange()
+    },
+
+    /** Returns the last `{ address, reading, timestampMs }` known to be from `boxId`, or null. */
+    getLastConfirmedAdvert(boxId) {
+      const box = registry.findBox(boxId)
+      return box ? getLastConfirmedSource(box) : null
+    },
+
+    restoreSnapshots: (snapshotsById) => registry.restoreSnapshots(snapshotsById, getTimestampMs()),
+    getCounters: () => ({ ...counters }),
   }
 }

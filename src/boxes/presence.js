@@ -1,6 +1,6 @@
 import { SECOND } from '../time'
 
-const FADING_AFTER_MS = 3 * SECOND
+export const FADING_AFTER_MS = 3 * SECOND
 export const LOST_AFTER_MS = 13 * SECOND
 export const UNLISTED_AFTER_MS = 30 * SECOND
 export const FADED_OPACITY = 0.2

@@ -1,16 +1,22 @@
-import { getStripNumber } from './boxId'
+import { getStripNumber, getTwinNumber } from './boxId'
 
 export const BOX_COLOURS = ['blue', 'cyan', 'teal', 'violet', 'pink', 'orange', 'sand', 'slate']
+export const NEUTRAL_COLOUR = 'slate'
 export const MAX_WATCHED = 8
 export const MAX_LABEL_LENGTH = 12
 
-/** A box's colour until the user picks one. Steps of five keep neighbouring strips far apart. */
+/** Returns a box's colour until the user picks one. Neighbouring strips and twins differ widely. */
 export function getDefaultColour(boxId) {
-  const strip = getStripNumber(boxId)
-  return strip ? BOX_COLOURS[((strip - 1) * 5) % BOX_COLOURS.length] : 'slate'
+  const stripNumber = getStripNumber(boxId)
+  if (!stripNumber) return NEUTRAL_COLOUR
+  const index = (stripNumber - 1) * 5 + (getTwinNumber(boxId) - 1) * 3
+  return BOX_COLOURS[index % BOX_COLOURS.length]
 }
 
-/** The preferred colour if it is free, else the first one that is. */
-export function findUnusedColour(preferred, takenColours) {
-  return [preferred, ...BOX_COLOURS].find((colour) => !takenColours.includes(colour)) ?? preferred
+/** Returns `preferredColour` if it is unused, else the first colour that is. */
+export function findUnusedColour(preferredColour, usedColours) {
+  return (
+    [preferredColour, ...BOX_COLOURS].find((colour) => !usedColours.includes(colour)) ??
+    preferredColour
+  )
 }

@@ -1,32 +1,28 @@
-import isEqual from 'fast-deep-equal'
 import { TENTHS_UNDER_MS } from '../time'
+import { isTimerTick } from './displayedBout'
 
 // A divisor of one second, so that every clock still advances at a constant rate.
 const LOW_PRIORITY_INTERVAL_MS = 250
-const TIMER_FIELDS = new Set(['clockMs', 'breakMs', 'priorityMs', 'passivityMs'])
 
-/** False if only the signal bars, the strip tag or a running timer's whole seconds changed. */
+/** False if only the signal bars, the status or a running timer's whole seconds changed. */
 function isHighPriority(previousView, { bout, presence }) {
-  if (presence !== previousView.presence) return true
+  if (presence !== previousView.presence || !bout || !previousView.bout) return true
   if (bout === previousView.bout) return false
-  if (!bout.clockRunning || bout.clockMs < TENTHS_UNDER_MS) return true
-  return Object.keys(bout).some(
-    (field) => !TIMER_FIELDS.has(field) && !isEqual(bout[field], previousView.bout[field]),
-  )
+  return bout.clockMs < TENTHS_UNDER_MS || !isTimerTick(previousView.bout, bout)
 }
 
 /**
- * Batches changes into at most one `publish` call per frame. The first high-priority change of a
+ * Batches changes into at most one `publish` call per frame. The first high-priority batch of a
  * frame is published synchronously. Low-priority changes wait up to LOW_PRIORITY_INTERVAL_MS.
  */
 export function createPublisher(publish) {
   const pendingViews = new Map()
   let pendingFacts = null
+  let hasHighPriorityChange = false
   let hasFlushedThisFrame = false
-  let isFlushRequested = false
 
-  function flush() {
-    isFlushRequested = false
+  function flushChanges() {
+    hasHighPriorityChange = false
     if (!pendingFacts && pendingViews.size === 0) return
     const batch = {
       views: Array.from(pendingViews, ([boxId, view]) => ({ boxId, view })),
@@ -39,42 +35,41 @@ export function createPublisher(publish) {
 
   function handleAnimationFrame() {
     hasFlushedThisFrame = false
-    if (isFlushRequested) requestFlush()
+    endBatch()
   }
 
-  function requestFlush() {
-    isFlushRequested = true
-    if (hasFlushedThisFrame) return
+  /** Call after each consistent set of changes. */
+  function endBatch() {
+    if (!hasHighPriorityChange || hasFlushedThisFrame) return
     hasFlushedThisFrame = true
     requestAnimationFrame(handleAnimationFrame)
-    flush()
+    flushChanges()
   }
 
   return {
-    flush,
+    endBatch,
+    flushChanges,
 
     /** Starts the low-priority timer, and returns the function that stops it. */
-    start() {
-      const timer = setInterval(() => {
-        if (pendingViews.size > 0) requestFlush()
-      }, LOW_PRIORITY_INTERVAL_MS)
+    startTimer() {
+      const timer = setInterval(flushChanges, LOW_PRIORITY_INTERVAL_MS)
       return () => clearInterval(timer)
     },
 
     setView(boxId, view, previousView) {
       pendingViews.set(boxId, view)
-      if (isHighPriority(previousView, view)) requestFlush()
+      hasHighPriorityChange ||= isHighPriority(previousView, view)
     },
 
     removeView(boxId) {
       pendingViews.set(boxId, null)
-      requestFlush()
+      hasHighPriorityChange = true
     },
 
-    /** `facts` holds the state that belongs to no single box: `listedIds` and `isQuiet`. */
+    /** `facts` holds the state that belongs to no single box, such as `listedIds`. */
     setFacts(facts) {
       pendingFacts = { ...pendingFacts, ...facts }
-      requestFlush()
+      hasHighPriorityChange = true
     },
   }
 }

@@ -1,29 +1,19 @@
-const UNKNOWN_RSSI = 127
 const BAR_THRESHOLDS_DBM = [-88, -77, -66]
-const SMOOTHING = 0.08
-const HYSTERESIS_DBM = 3
+const HYSTERESIS_DB = 3
 
 export const MAX_BARS = BAR_THRESHOLDS_DBM.length + 1
 
-function barsAt(rssi) {
-  let bars = 1
-  while (rssi >= BAR_THRESHOLDS_DBM[bars - 1]) bars++
-  return bars
+function countBars(rssi) {
+  let barCount = 1
+  while (rssi >= BAR_THRESHOLDS_DBM[barCount - 1]) barCount++
+  return barCount
 }
 
-/** Turns jumpy RSSI readings into a steady count of bars, 0 while the strength is unknown. */
-export function createSignalMeter() {
-  let average = 0
-  let readings = 0
-  let bars = 0
-
-  return function measure(rssi) {
-    if (!Number.isFinite(rssi) || rssi === UNKNOWN_RSSI) return bars
-    readings++
-    average += (rssi - average) * Math.max(SMOOTHING, 1 / readings)
-    if (barsAt(average - HYSTERESIS_DBM) > bars || barsAt(average + HYSTERESIS_DBM) < bars) {
-      bars = barsAt(average)
-    }
-    return bars
-  }
+/** Returns the bars for `rssi`, or 0 if it is null. `previousBars` stays near a threshold. */
+export function getSignalBars(rssi, previousBars) {
+  if (rssi === null) return 0
+  const isPreviousValid =
+    countBars(rssi - HYSTERESIS_DB) <= previousBars &&
+    previousBars <= countBars(rssi + HYSTERESIS_DB)
+  return isPreviousValid ? previousBars : countBars(rssi)
 }

@@ -1,133 +1,81 @@
 import isEqual from 'fast-deep-equal'
-import { SECOND } from '../time'
-import { getChangedScoreSide } from './bout'
-import { isInRange, getPresence } from './presence'
-import { createSignalMeter } from './signal'
-import { createStripMonitor } from './stripMonitor'
-
-const HIGHLIGHT_MS = 3 * SECOND
-// Short and fault bits flicker in normal fencing, so their icons outlast them.
-const WIRING_HOLD_MS = 1.5 * SECOND
-const WIRING_FLAGS = ['shortLeft', 'shortRight', 'faultLeft', 'faultRight']
-
-/** How a box looks before it is heard. Every box's view has these fields. */
-export const UNHEARD_BOX = {
-  bout: null,
-  presence: 'lost',
-  silentSince: null,
-  bars: 0,
-  trouble: null,
-  idleMinutes: null,
-  lastScore: null,
-}
-
-function toTenths(ms) {
-  return ms && ms - (ms % 100)
-}
-
-/** Late and whipover hits are drawn as times. The ticking age of a lit lamp is not drawn. */
-function timedHit(hit, { hideExtraHits }) {
-  return !hideExtraHits && (hit?.kind === 'late' || hit?.kind === 'whipover') ? hit : null
-}
+import { createBoutDisplay } from './displayedBout'
+import { FADING_AFTER_MS, getPresence, isInRange } from './presence'
+import { getSignalBars } from './signal'
+import { createStatusMonitor } from './status/statusMonitor'
 
 /**
- * Derives one box's `view` (the rendered state) from its adverts. `hear` only records an advert.
- * `updateView(at)` recomputes the view, and calls `onChange(previousView, at)` if it differs.
+ * What is drawn for one box. Values that change with every advert are left out.
+ *
+ * @typedef {object} BoxView
+ * @property {?import('./bout').Bout} bout
+ * @property {'active' | 'sleeping' | 'fading' | 'lost'} presence
+ * @property {?number} silentSinceMs The time of the last advert, once the box is out of range.
+ * @property {number} bars
+ * @property {?import('./status/statusMonitor').StripStatus} status
  */
-export function createTracker(onChange) {
-  const tracker = { view: UNHEARD_BOX, reading: null, lastHeardAt: -Infinity, hear, updateView }
-  const measureSignal = createSignalMeter()
-  const monitor = createStripMonitor()
-  const heldUntil = {}
-  let bars = 0
-  let lastChangedSide = null
-  let lastChangedAt = -Infinity
-  let dueAt = Infinity
-  let isViewStale = false
 
-  function drawBout(at) {
-    const { reading } = tracker
-    const isHeld = (flag) => reading[flag] || at < heldUntil[flag]
-    return {
-      weapon: reading.weapon,
-      period: reading.period,
-      leftScore: reading.leftScore,
-      rightScore: reading.rightScore,
-      highlight: at - lastChangedAt < HIGHLIGHT_MS ? lastChangedSide : null,
-      lights: reading.lights,
-      hitLeft: timedHit(reading.hitLeft, reading),
-      hitRight: timedHit(reading.hitRight, reading),
-      clockMs: toTenths(reading.clockMs),
-      clockRunning: reading.clockRunning,
-      clockExpired: reading.clockExpired,
-      breakMs: toTenths(reading.breakMs),
-      priority: reading.priority,
-      priorityMs: toTenths(reading.priorityMs),
-      passivityMs: reading.weapon === 'sabre' ? null : reading.passivityMs,
-      cardsLeft: reading.cardsLeft,
-      cardsRight: reading.cardsRight,
-      shortLeft: isHeld('shortLeft'),
-      shortRight: isHeld('shortRight'),
-      faultLeft: isHeld('faultLeft'),
-      faultRight: isHeld('faultRight'),
-      triangle: reading.triangle,
-      sleeping: reading.sleeping,
-    }
+/** @type {BoxView} */
+export const EMPTY_BOX_VIEW = {
+  bout: null,
+  presence: 'lost',
+  silentSinceMs: null,
+  bars: 0,
+  status: null,
+}
+
+// A status can change with time alone.
+const VIEW_REFRESH_MS = 500
+
+/** Returns a view's bout, or null when its box has no signal. */
+export function getLiveBout({ bout, presence }) {
+  return isInRange(presence) ? bout : null
+}
+
+/** Derives one box's view from its adverts. The view is computed only by `updateView`. */
+export function createTracker() {
+  const display = createBoutDisplay()
+  const statusMonitor = createStatusMonitor()
+  let rssi = null
+  let viewExpiryMs = -Infinity
+
+  const tracker = {
+    view: EMPTY_BOX_VIEW,
+    reading: null,
+    lastAdvertMs: -Infinity,
+
+    /** Returns false for an advert that only repeats the previous one. */
+    addAdvert({ reading, timestampMs }, averageRssi) {
+      const silenceMs = tracker.reading ? timestampMs - tracker.lastAdvertMs : 0
+      const gapMs = silenceMs >= FADING_AFTER_MS ? silenceMs : 0
+      tracker.lastAdvertMs = timestampMs
+      rssi = averageRssi
+      if (reading === tracker.reading && gapMs === 0) return false
+      tracker.reading = reading
+      display.addReading(reading, timestampMs)
+      statusMonitor.addReading(reading, timestampMs, gapMs)
+      return true
+    },
+
+    updateView(timestampMs, getTargetScore) {
+      const previousView = tracker.view
+      const bout = display.getBout(timestampMs)
+      const presence = getPresence(timestampMs - tracker.lastAdvertMs, bout.sleeping)
+      const isUnchanged = bout === previousView.bout && presence === previousView.presence
+      if (isUnchanged && timestampMs < viewExpiryMs) return
+
+      viewExpiryMs = timestampMs + VIEW_REFRESH_MS
+      const status =
+        presence === 'active' ? statusMonitor.getStatus(timestampMs, getTargetScore()) : null
+      const view = {
+        bout,
+        presence,
+        silentSinceMs: isInRange(presence) ? null : tracker.lastAdvertMs,
+        bars: isInRange(presence) ? getSignalBars(rssi, previousView.bars) : 0,
+        status: isEqual(status, previousView.status) ? previousView.status : status,
+      }
+      if (!isUnchanged || !isEqual(view, previousView)) tracker.view = view
+    },
   }
-
-  function presenceAt(at) {
-    return getPresence(at - tracker.lastHeardAt, tracker.reading.sleeping)
-  }
-
-  function redraw(at) {
-    const before = tracker.view
-    const bout = drawBout(at)
-    const presence = presenceAt(at)
-    const view = {
-      bout: isEqual(bout, before.bout) ? before.bout : bout,
-      presence,
-      silentSince: isInRange(presence) ? null : tracker.lastHeardAt,
-      bars: isInRange(presence) ? bars : 0,
-      ...monitor.report(at),
-    }
-    const deadlines = [lastChangedAt + HIGHLIGHT_MS, ...Object.values(heldUntil)]
-    dueAt = Math.min(...deadlines.concat(monitor.deadlines(at)).filter((time) => time > at))
-
-    if (view.bout === before.bout && isEqual(view, before)) return
-    tracker.view = view
-    onChange(before, at)
-  }
-
-  function compare(before, after, at) {
-    const side = getChangedScoreSide(before, after)
-    if (side) {
-      lastChangedSide = side
-      lastChangedAt = at
-    }
-    for (const flag of WIRING_FLAGS) {
-      if (before[flag] && !after[flag]) heldUntil[flag] = at + WIRING_HOLD_MS
-    }
-  }
-
-  function hear({ reading, rssi, at }) {
-    const before = tracker.reading
-    tracker.reading = reading
-    tracker.lastHeardAt = at
-    const previousBars = bars
-    bars = measureSignal(rssi)
-    if (bars !== previousBars || !isInRange(tracker.view.presence)) isViewStale = true
-    if (reading !== before) {
-      if (before) compare(before, reading, at)
-      monitor.hear(before, reading, at)
-      isViewStale = true
-    }
-  }
-
-  function updateView(at) {
-    if (!isViewStale && at < dueAt && presenceAt(at) === tracker.view.presence) return
-    isViewStale = false
-    redraw(at)
-  }
-
   return tracker
 }

@@ -2,10 +2,10 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { getBoxName } from '../i18n'
-import { selectProfile } from '../redux'
+import { selectConfirmedProfile } from '../redux'
 
 export default function useBoxName(boxId) {
   const { t } = useTranslation()
-  const stripLabel = useSelector((state) => selectProfile(state, boxId)?.stripLabel)
+  const stripLabel = useSelector((state) => selectConfirmedProfile(state, boxId)?.stripLabel)
   return useMemo(() => getBoxName(t, boxId, stripLabel), [t, boxId, stripLabel])
 }

@@ -1,26 +1,47 @@
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useSelector } from 'react-redux'
-import { stripTag } from '../boxes'
-import { selectBox, selectSettings } from '../redux'
+import { formatScore, getStripNumber, isInRange } from '../boxes'
+import { getBoxName } from '../i18n'
+import { selectIsUnconfirmed } from '../redux'
+import useBox from './useBox'
 import useBoxName from './useBoxName'
 
-function selectSummary(state, boxId) {
-  const box = selectBox(state, boxId)
-  const { kind, value } = stripTag(box, selectSettings(state).targetScore) ?? {}
-  const { weapon, leftScore, rightScore } = box.bout ?? {}
-  return { presence: box.presence, kind, value, weapon, left: leftScore, right: rightScore }
+function selectSummary({ bout, presence, status }) {
+  return { presence, status, weapon: bout?.weapon, left: bout?.leftScore, right: bout?.rightScore }
 }
 
-/** A box in words, with the one `sentence` that a screen reader says. The clock is left out. */
-export default function useBoxSummary(boxId) {
+function getDisplayedStatus({ presence, status }, isUnconfirmed) {
+  if (isUnconfirmed && isInRange(presence)) return { kind: 'unconfirmed' }
+  return presence === 'active' ? status : { kind: presence }
+}
+
+function describeStatus(t, { kind, score, idleMinutes }, swapped) {
+  const minutes = idleMinutes && t('box.minutes', { value: idleMinutes })
+  const text = t(`box.status.${kind}`, { minutes, score: score && formatScore(score, swapped) })
+  return { kind, text, suffix: kind === 'idle' ? undefined : minutes }
+}
+
+/**
+ * Returns a box's texts, without its clock. `stripName` is set if a label hides the strip number,
+ * `status` is null or `{ kind, text, suffix }`, and `sentence` is for a screen reader.
+ */
+export default function useBoxSummary(boxId, swapped = false) {
   const { t } = useTranslation()
   const name = useBoxName(boxId)
-  const summary = useSelector((state) => selectSummary(state, boxId), shallowEqual)
+  const summary = useBox(boxId, selectSummary, shallowEqual)
+  const isUnconfirmed = useSelector((state) => selectIsUnconfirmed(state, boxId))
 
-  const { presence, kind, value, left, right } = summary
-  const weapon = summary.weapon && t(`box.weapon.${summary.weapon}`)
-  const status = kind && t(`box.status.${kind}`, { value })
-  const score = weapon && t('box.score', { left, right })
-  const sentence = [name, weapon, score, status].filter(Boolean).join(', ')
-  return { name, weapon, presence, status, sentence }
+  return useMemo(() => {
+    const defaultName = getBoxName(t, boxId)
+    const stripName = name !== defaultName && getStripNumber(boxId) !== null ? defaultName : null
+    const weapon = summary.weapon && t(`box.weapon.${summary.weapon}`)
+    const displayedStatus = getDisplayedStatus(summary, isUnconfirmed)
+    const status = displayedStatus && describeStatus(t, displayedStatus, swapped)
+    const score = weapon && t('box.score', { left: summary.left, right: summary.right })
+    const sentence = [name, stripName, weapon, score, status?.text, status?.suffix]
+      .filter(Boolean)
+      .join(', ')
+    return { name, stripName, weapon, status, sentence }
+  }, [t, boxId, name, summary, isUnconfirmed, swapped])
 }

@@ -16,6 +16,10 @@ export default {
     removeNamed: 'Retirer {{name}}',
     retry: 'Réessayer',
     save: 'Enregistrer',
+    undo: 'Rétablir',
+    swapSides: 'Inverser les côtés',
+    fullScreen: 'Plein écran',
+    exitFullScreen: 'Quitter le plein écran',
     name: {
       empty: 'Saisissez de 1 à {{max}} caractères',
       tooLong: 'Trop long : {{max}} caractères au plus',
@@ -23,6 +27,7 @@ export default {
   },
   box: {
     strip: 'Piste {{number}}',
+    twin: 'Piste {{number}} #{{twinNumber}}',
     unlabelled: 'Sans nom',
     score: '{{left}} à {{right}}',
     signal: 'Signal {{bars}} sur {{max}}',
@@ -34,14 +39,15 @@ export default {
       check: 'À vérifier',
       finished: 'Terminé',
       time: 'Temps',
-      idle: 'Arrêt {{value}} min',
-      last: 'Préc. {{value}}',
+      break: 'Pause',
+      idle: 'Arrêt {{minutes}}',
+      last: 'Préc. {{score}}',
+      unconfirmed: 'Quel boîtier ?',
     },
-    heard: {
-      never: 'Pas encore capté',
-      seconds: 'Capté il y a {{value}} s',
-      minutes: 'Capté il y a {{value}} min',
-    },
+    seconds: '{{value}} s',
+    minutes: '{{value}} min',
+    lastHeard: 'Capté il y a {{age}}',
+    notHeard: 'Pas encore capté',
     colour: {
       blue: 'Bleu',
       cyan: 'Cyan',
@@ -58,9 +64,13 @@ export default {
     break: 'Pause',
     priority: 'Priorité',
     passivity: 'Passivité',
-    passivityShort: 'P',
-    late: 'Retard {{ms}} ms',
-    whipover: 'Fouetté {{ms}} ms',
+    pool: 'Poule',
+    hit: {
+      late: 'Retard {{ms}} ms',
+      whipover: 'Fouetté {{ms}} ms',
+      shortHit: 'Trop bref {{ms}} ms',
+    },
+    compactHit: { late: '+{{ms}}ms', whipover: '{{ms}}ms', shortHit: '{{ms}}ms' },
     side: { left: 'à gauche', right: 'à droite' },
     part: {
       onTarget: 'Lampe valable {{side}}',
@@ -90,14 +100,21 @@ export default {
   scanner: {
     title: 'Pistelight',
     listening: 'Recherche des boîtiers…',
-    nothingHeard: 'Aucun boîtier à proximité — vérifiez qu’un boîtier est allumé',
+    noBoxes: 'Aucun boîtier à proximité — vérifiez qu’un boîtier est allumé',
     permissionTitle: 'Autorisation nécessaire',
     watchBox: 'Suivre {{name}}',
     unwatchBox: 'Ne plus suivre {{name}}',
     watchHint:
       'Touchez un boîtier pour l’ouvrir. Maintenez-le, ou touchez son œil, pour en suivre plusieurs.',
     twins:
-      'Deux boîtiers portent le numéro de piste {{number}}. Changez l’un des deux dans le menu du boîtier.',
+      '{{boxCount}} boîtiers portent le numéro de piste {{number}}. Donnez à chacun le sien dans le menu du boîtier.',
+  },
+  identity: {
+    notice: 'Plusieurs boîtiers sont {{name}}. Lequel est lequel ?',
+    choose: 'Choisir',
+    question: 'Quel match est {{name}} ?',
+    lastKnown: 'Il affichait {{bout}}, il y a {{age}}.',
+    none: 'Aucun de ceux-ci',
   },
   singleBox: {
     edit: 'Modifier le boîtier',
@@ -109,12 +126,14 @@ export default {
     emptyHelp: 'Maintenez un boîtier dans la liste, ou touchez son œil, pour l’ajouter ici.',
     chooseBoxes: 'Choisir des boîtiers',
     dragHint: 'Maintenez une tuile pour la déplacer.',
+    switchBox: 'Changer',
+    switchBoxNamed: 'Passer {{name}} sur un autre boîtier du même numéro',
     arrange: 'Ordonner les boîtiers',
     moveEarlier: 'Avancer {{name}}',
     moveLater: 'Reculer {{name}}',
     target: 'Score à atteindre',
     targetHelp:
-      'Les boîtiers n’envoient pas la formule. Choisissez-la pour repérer les matchs terminés.',
+      'Un boîtier en mode poule va toujours à 5. Pour les autres matchs, choisissez la formule afin de voir quand ils sont terminés.',
     noTarget: 'Aucun',
     touches: '{{number}} touches',
     clear: 'Tout retirer',
@@ -128,6 +147,7 @@ export default {
     colour: 'Couleur',
     watch: 'Suivre ce boîtier',
     places: 'Places prises : {{used}} sur {{max}}',
+    gridTarget: 'Comme la grille',
     forget: 'Oublier ce boîtier',
     forgetQuestion: 'Oublier {{name}} ?',
     forgetHelp:
@@ -146,7 +166,6 @@ export default {
     chooseBox: 'Boîtier à filmer',
     chosenBox: 'Boîtier à filmer : {{name}}',
     noBox: 'Sans boîtier',
-    swap: 'Inverser les côtés',
     zoomIn: 'Zoom avant',
     zoomOut: 'Zoom arrière',
     minutesLeft: 'Stockage restant : environ {{minutes}} min',
@@ -275,7 +294,7 @@ export default {
       foreign: 'Trames d’autres appareils',
       ignored: 'Trames ignorées au-delà de {{max}} boîtiers',
     },
-    verdict: {
+    diagnosis: {
       decoded: 'Des boîtiers ont été captés et compris.',
       bad: 'Un boîtier est capté mais illisible. Cherchez une mise à jour de Pistelight.',
       foreign:
@@ -284,6 +303,7 @@ export default {
     },
   },
   toast: {
+    removed: 'Retiré : {{name}}',
     watchFull: 'Retirez d’abord un boîtier',
     writeFailed: 'Impossible d’enregistrer cette modification.',
     writeFailed_storageFull: 'Impossible d’enregistrer cette modification : le stockage est plein.',

@@ -5,7 +5,7 @@ import { initReactI18next } from 'react-i18next'
 import english from './english'
 import french from './french'
 
-export { getBoxName, describeMoment, describeStop } from './phrases'
+export * from './phrases'
 
 /** Each language under its own name, so that it can be found from any other. */
 export const LANGUAGE_NAMES = { en: 'English', fr: 'Français' }

@@ -1,11 +1,23 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { UNHEARD_BOX } from '../boxes'
+import { EMPTY_BOX_VIEW } from '../boxes'
 
+/**
+ * @typedef {object} LiveState
+ * @property {Object<string, import('../boxes/tracker').BoxView>} boxes Read them with `useBox`.
+ * @property {string[]} listedIds The boxes received in the last 30 seconds.
+ * @property {string[]} unconfirmedIds Twins whose bout is a guess.
+ * @property {?string} questionBoxId The box that the identity dialog is open for.
+ * @property {boolean} isQuiet No box has been received for 10 seconds.
+ * @property {'on' | 'off' | 'denied'} bluetoothState
+ * @property {?string} unavailableReason
+ */
 const liveSlice = createSlice({
   name: 'live',
   initialState: {
     boxes: {},
     listedIds: [],
+    unconfirmedIds: [],
+    questionBoxId: null,
     isQuiet: false,
     bluetoothState: 'on',
     unavailableReason: null,
@@ -21,17 +33,32 @@ const liveSlice = createSlice({
     radioChanged(state, { payload: { bluetoothState, unavailableReason } }) {
       Object.assign(state, { bluetoothState, unavailableReason })
     },
+    questionBoxChanged(state, { payload: boxId }) {
+      state.questionBoxId = boxId
+    },
   },
 })
 
-export const { hallChanged, radioChanged } = liveSlice.actions
+export const { hallChanged, radioChanged, questionBoxChanged } = liveSlice.actions
 
-export function selectBox(state, boxId) {
-  return state.live.boxes[boxId] ?? UNHEARD_BOX
+export function selectBoxView(state, boxId) {
+  return state.live.boxes[boxId] ?? EMPTY_BOX_VIEW
 }
 
 export function selectListedIds(state) {
   return state.live.listedIds
+}
+
+export function selectUnconfirmedIds(state) {
+  return state.live.unconfirmedIds
+}
+
+export function selectIsUnconfirmed(state, boxId) {
+  return selectUnconfirmedIds(state).includes(boxId)
+}
+
+export function selectQuestionBoxId(state) {
+  return state.live.questionBoxId
 }
 
 export function selectIsHallQuiet(state) {

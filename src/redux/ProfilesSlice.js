@@ -1,6 +1,37 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
-import { BOX_COLOURS, getDefaultColour, findUnusedColour } from '../boxes'
+import { BOX_COLOURS, findUnusedColour, getDefaultColour, NEUTRAL_COLOUR } from '../boxes'
+import { selectIsUnconfirmed } from './LiveSlice'
+import { parseEntities } from './persistence'
+import { selectSettings } from './SettingsSlice'
+
+/**
+ * @typedef {object} BoxProfile
+ * @property {string} id
+ * @property {?string} stripLabel
+ * @property {string} colour
+ * @property {boolean} isColourChosen If false, watching the box may change its colour.
+ * @property {boolean} watched
+ * @property {number} order
+ * @property {string} createdAt
+ * @property {?number} targetScore Overrides the setting of the same name.
+ * @property {?number} swappedUntil When Swap sides ends, in ms since the Unix epoch.
+ */
+
+const VERSION_2_DEFAULTS = { isColourChosen: true, targetScore: null, swappedUntil: null }
+
+function createProfile(id, createdAt) {
+  return {
+    ...VERSION_2_DEFAULTS,
+    id,
+    stripLabel: null,
+    colour: getDefaultColour(id),
+    isColourChosen: false,
+    watched: false,
+    order: 0,
+    createdAt,
+  }
+}
 
 const profilesSlice = createSlice({
   name: 'profiles',
@@ -9,15 +40,7 @@ const profilesSlice = createSlice({
     profileChanged: {
       prepare: (id, changes) => ({ payload: { id, changes, createdAt: new Date().toISOString() } }),
       reducer({ byId }, { payload: { id, changes, createdAt } }) {
-        byId[id] ??= {
-          id,
-          stripLabel: null,
-          colour: getDefaultColour(id),
-          watched: false,
-          order: 0,
-          createdAt,
-          lastAddress: null,
-        }
+        byId[id] ??= createProfile(id, createdAt)
         if (changes.watched && !byId[id].watched) {
           byId[id].order = Math.max(...Object.values(byId).map(({ order }) => order)) + 1
         }
@@ -27,16 +50,17 @@ const profilesSlice = createSlice({
     profileForgotten({ byId }, { payload: id }) {
       delete byId[id]
     },
-    boxMoved({ byId }, { payload: { from, to } }) {
-      const [moved, settled] = [byId[from], byId[to]]
-      if (!moved) return
-      const stripLabel = settled?.stripLabel ?? moved.stripLabel
-      const keepsItsPlace = settled && (settled.watched || !moved.watched)
-      byId[to] = { ...(keepsItsPlace ? settled : moved), id: to, stripLabel }
-      delete byId[from]
+    profileMoved({ byId }, { payload: { previousId, nextId } }) {
+      const movedProfile = byId[previousId]
+      const existingProfile = byId[nextId]
+      if (!movedProfile) return
+      const stripLabel = existingProfile?.stripLabel ?? movedProfile.stripLabel
+      const keepsExisting = existingProfile && (existingProfile.watched || !movedProfile.watched)
+      byId[nextId] = { ...(keepsExisting ? existingProfile : movedProfile), id: nextId, stripLabel }
+      delete byId[previousId]
     },
     watchReordered({ byId }, { payload: ids }) {
-      ids.forEach((id, order) => byId[id] && (byId[id].order = order))
+      ids.filter((id) => id in byId).forEach((id, order) => (byId[id].order = order))
     },
     watchCleared({ byId }) {
       for (const profile of Object.values(byId)) profile.watched = false
@@ -44,25 +68,22 @@ const profilesSlice = createSlice({
   },
 })
 
-export const { profileChanged, profileForgotten, boxMoved, watchReordered, watchCleared } =
+export const { profileChanged, profileForgotten, profileMoved, watchReordered, watchCleared } =
   profilesSlice.actions
 
-function isValidProfile(profile) {
-  return BOX_COLOURS.includes(profile?.colour) && typeof (profile.stripLabel ?? '') === 'string'
+function isValidProfile(profile, id) {
+  return (
+    profile?.id === id &&
+    BOX_COLOURS.includes(profile.colour) &&
+    typeof (profile.stripLabel ?? '') === 'string'
+  )
 }
 
 /** @type {import('./persistence').StoredFormat} */
 export const PROFILES_FORMAT = {
   key: 'profiles',
-  version: 1,
-  parse({ byId }) {
-    const entries = Object.entries(byId)
-    const validEntries = entries.filter(([, profile]) => isValidProfile(profile))
-    return {
-      state: { byId: Object.fromEntries(validEntries) },
-      isDamaged: validEntries.length < entries.length,
-    }
-  },
+  version: 2,
+  parse: ({ byId }) => parseEntities(byId, isValidProfile, VERSION_2_DEFAULTS),
 }
 
 export function selectProfiles(state) {
@@ -73,12 +94,29 @@ export function selectProfile(state, boxId) {
   return selectProfiles(state)[boxId]
 }
 
-export function selectBoxColour(state, boxId) {
+/** Returns the profile to show with the box's live bout: none while that bout is a guess. */
+export function selectConfirmedProfile(state, boxId) {
+  return selectIsUnconfirmed(state, boxId) ? undefined : selectProfile(state, boxId)
+}
+
+export function selectProfileColour(state, boxId) {
   return selectProfile(state, boxId)?.colour ?? getDefaultColour(boxId)
+}
+
+export function selectBoxColour(state, boxId) {
+  return selectIsUnconfirmed(state, boxId) ? NEUTRAL_COLOUR : selectProfileColour(state, boxId)
 }
 
 export function selectIsWatched(state, boxId) {
   return selectProfile(state, boxId)?.watched ?? false
+}
+
+export function selectIsSwapped(state, boxId) {
+  return Date.now() < (selectConfirmedProfile(state, boxId)?.swappedUntil ?? 0)
+}
+
+export function selectTargetScore(state, boxId) {
+  return selectConfirmedProfile(state, boxId)?.targetScore ?? selectSettings(state).targetScore
 }
 
 export const selectWatchedIds = createSelector(
@@ -91,11 +129,15 @@ export const selectWatchedIds = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 )
 
-/** The colour that a box takes on being watched: one that no other watched box has. */
+/** Returns the colour that the user chose, or else one that no other watched box has. */
 export function selectColourOnWatch(state, boxId) {
-  const others = selectWatchedIds(state).filter((id) => id !== boxId)
-  const takenColours = others.map((id) => selectBoxColour(state, id))
-  return findUnusedColour(selectBoxColour(state, boxId), takenColours)
+  const colour = selectProfileColour(state, boxId)
+  if (selectProfile(state, boxId)?.isColourChosen) return colour
+  const otherIds = selectWatchedIds(state).filter((id) => id !== boxId)
+  return findUnusedColour(
+    colour,
+    otherIds.map((id) => selectProfileColour(state, id)),
+  )
 }
 
 export default profilesSlice.reducer

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { boxMoved } from './ProfilesSlice'
 
 const recorderSlice = createSlice({
   name: 'recorder',
@@ -34,11 +33,6 @@ const recorderSlice = createSlice({
     recorderOpened(state, { payload: boxId }) {
       Object.assign(state, { boxId, swapped: false })
     },
-  },
-  extraReducers(builder) {
-    builder.addCase(boxMoved, (state, { payload: { from, to } }) => {
-      if (state.boxId === from) state.boxId = to
-    })
   },
 })
 

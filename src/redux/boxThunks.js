@@ -1,77 +1,91 @@
+import { DateTime } from 'luxon'
 import { MAX_WATCHED } from '../boxes'
-import { radioChanged } from './LiveSlice'
+import i18n, { getBoxName } from '../i18n'
+import { askWhichIsWhich } from './feedThunks'
+import { selectIsUnconfirmed } from './LiveSlice'
 import {
-  boxMoved,
   profileChanged,
   selectColourOnWatch,
+  selectIsSwapped,
   selectIsWatched,
-  selectProfiles,
+  selectProfile,
   selectWatchedIds,
   watchReordered,
 } from './ProfilesSlice'
 import { toastRaised } from './ToastSlice'
 
-/** Starts the radio, and returns the function that stops it. */
-export function startListening() {
-  return (dispatch, getState, { scanner, feed }) => {
-    function reportRadio() {
-      dispatch(
-        radioChanged({
-          bluetoothState: scanner.bluetoothState,
-          unavailableReason: scanner.unavailableReason,
-        }),
-      )
-      feed.restartQuietWait()
-    }
-
-    for (const { id, lastAddress } of Object.values(selectProfiles(getState()))) {
-      feed.remember(id, lastAddress)
-    }
-    const cleanUps = [
-      scanner.stop,
-      scanner.onStateChange(reportRadio),
-      feed.onMove((move) => dispatch(boxMoved(move))),
-      feed.listenTo(scanner),
-    ]
-    reportRadio()
-    scanner.start()
-    return () => cleanUps.forEach((cleanUp) => cleanUp())
+/** Returns whether the Watch set can hold `boxId`, and shows a toast if it cannot. */
+export function checkWatchCapacity(boxId) {
+  return (dispatch, getState) => {
+    const watchedIds = selectWatchedIds(getState())
+    const hasCapacity = watchedIds.length < MAX_WATCHED || watchedIds.includes(boxId)
+    if (!hasCapacity) dispatch(toastRaised('watchFull'))
+    return hasCapacity
   }
 }
 
-/** Whether the Watch set has a place for this box. If not, says so. */
-export function checkRoomToWatch(boxId) {
+/** Returns whether the bout of `boxId` is known to be its own, and asks the user if it is not. */
+export function checkIdentity(boxId) {
   return (dispatch, getState) => {
-    const watchedIds = selectWatchedIds(getState())
-    const hasRoom = watchedIds.length < MAX_WATCHED || watchedIds.includes(boxId)
-    if (!hasRoom) dispatch(toastRaised('watchFull'))
-    return hasRoom
+    const isUnconfirmed = selectIsUnconfirmed(getState(), boxId)
+    if (isUnconfirmed) dispatch(askWhichIsWhich(boxId))
+    return !isUnconfirmed
   }
 }
 
 export function saveProfile(boxId, changes) {
   return (dispatch, getState, { feed }) => {
-    dispatch(profileChanged(boxId, { ...changes, lastAddress: feed.addressOf(boxId) }))
+    dispatch(profileChanged(boxId, changes))
+    feed.establishBox(boxId)
   }
 }
 
 export function watchBox(boxId) {
   return (dispatch, getState) => {
-    if (selectIsWatched(getState(), boxId) || !dispatch(checkRoomToWatch(boxId))) return
+    if (!dispatch(checkIdentity(boxId))) return
+    if (selectIsWatched(getState(), boxId) || !dispatch(checkWatchCapacity(boxId))) return
     dispatch(saveProfile(boxId, { watched: true, colour: selectColourOnWatch(getState(), boxId) }))
   }
 }
 
-export function unwatchBox(boxId) {
-  return saveProfile(boxId, { watched: false })
+function moveWatchedBoxToIndex(boxId, index) {
+  return (dispatch, getState) => {
+    const watchedIds = selectWatchedIds(getState()).filter((id) => id !== boxId)
+    watchedIds.splice(Math.max(index, 0), 0, boxId)
+    dispatch(watchReordered(watchedIds))
+  }
 }
 
-/** Moves a tile by `places`: -1 is one earlier. */
-export function moveWatchedBox(boxId, places) {
+/** An `offset` of -1 moves the tile one position earlier. */
+export function moveWatchedBox(boxId, offset) {
+  return (dispatch, getState) =>
+    dispatch(moveWatchedBoxToIndex(boxId, selectWatchedIds(getState()).indexOf(boxId) + offset))
+}
+
+function restoreTile(boxId, index) {
+  return (dispatch) => {
+    if (!dispatch(checkWatchCapacity(boxId))) return
+    dispatch(profileChanged(boxId, { watched: true }))
+    dispatch(moveWatchedBoxToIndex(boxId, index))
+  }
+}
+
+export function unwatchBox(boxId) {
   return (dispatch, getState) => {
-    const watchedIds = selectWatchedIds(getState())
-    const reordered = watchedIds.filter((id) => id !== boxId)
-    reordered.splice(Math.max(watchedIds.indexOf(boxId) + places, 0), 0, boxId)
-    dispatch(watchReordered(reordered))
+    const name = getBoxName(i18n.t, boxId, selectProfile(getState(), boxId).stripLabel)
+    const undoAction = restoreTile(boxId, selectWatchedIds(getState()).indexOf(boxId))
+    dispatch(profileChanged(boxId, { watched: false }))
+    dispatch(toastRaised('removed', { values: { name }, undoAction }))
+  }
+}
+
+/** Swapped sides last until the end of the day. */
+export function toggleBoxSides(boxId) {
+  return (dispatch, getState) => {
+    if (!dispatch(checkIdentity(boxId))) return
+    const swappedUntil = selectIsSwapped(getState(), boxId)
+      ? null
+      : DateTime.now().endOf('day').toMillis()
+    dispatch(saveProfile(boxId, { swappedUntil }))
   }
 }

@@ -1,4 +1,5 @@
 export * from './boxThunks'
+export * from './feedThunks'
 export * from './LibrarySlice'
 export * from './libraryThunks'
 export * from './LiveSlice'

@@ -12,6 +12,15 @@ import { reportError, toastRaised } from './ToastSlice'
  * @property {boolean} [isSilent] Failures are logged but not shown, as the user made no change.
  */
 
+/** Parses a stored `byId` map: drops the invalid entities, and adds `defaults` to the others. */
+export function parseEntities(storedById, isValid, defaults) {
+  const validEntries = Object.entries(storedById).filter(([id, entity]) => isValid(entity, id))
+  const byId = Object.fromEntries(
+    validEntries.map(([id, entity]) => [id, { ...defaults, ...entity }]),
+  )
+  return { state: { byId }, isDamaged: validEntries.length < Object.keys(storedById).length }
+}
+
 /**
  * Keeps a slice in key-value storage. Damaged text is copied to a `damaged:` key before it is
  * replaced. A key whose read failed, or that a newer release wrote, is never written.

@@ -3,40 +3,49 @@ import { persistStore } from 'redux-persist'
 import { createFeed } from '../boxes'
 import { resumeClock, suspendClock } from '../clock'
 import { createDatabase, createLibrary, createRecorder } from '../recordings'
+import { restoreKnownBoxes, saveSnapshots } from './feedThunks'
 import libraryReducer from './LibrarySlice'
 import { openLibrary } from './libraryThunks'
 import liveReducer, { hallChanged } from './LiveSlice'
 import { persistSlice } from './persistence'
-import profilesReducer, { profileChanged, PROFILES_FORMAT, selectProfile } from './ProfilesSlice'
+import profilesReducer, {
+  profileMoved,
+  PROFILES_FORMAT,
+  selectProfile,
+  selectTargetScore,
+} from './ProfilesSlice'
 import recorderReducer from './RecorderSlice'
 import settingsReducer, { SETTINGS_FORMAT } from './SettingsSlice'
+import snapshotsReducer, { SNAPSHOTS_FORMAT } from './SnapshotsSlice'
 import toastReducer from './ToastSlice'
 
-/** Builds everything that outlives a screen on top of a device's adapters. */
+/**
+ * Builds and starts everything that outlives a screen. Call it once per process.
+ *
+ * @param {import('../device').Device} device
+ */
 export function createAppCore(device) {
-  const profileOf = (boxId) => selectProfile(store.getState(), boxId)
-  const feed = createFeed({
-    profileOf,
-    onChange: (changes) => store.dispatch(hallChanged(changes)),
-    onAddress(boxId, lastAddress) {
-      if (profileOf(boxId)) store.dispatch(profileChanged(boxId, { lastAddress }))
-    },
-  })
   const { files, videos, createId } = device
+  const dispatch = (action) => store.dispatch(action)
+
+  const feed = createFeed({
+    getProfile: (boxId) => selectProfile(store.getState(), boxId),
+    getTargetScore: (boxId) => selectTargetScore(store.getState(), boxId),
+    onChange: (batch) => dispatch(hallChanged(batch)),
+    onBoxIdChange: (previousId, nextId) => dispatch(profileMoved({ previousId, nextId })),
+    onSnapshots: (snapshotsById) => dispatch(saveSnapshots(snapshotsById)),
+  })
   const database = createDatabase(device.sqlite)
   const library = createLibrary({ database, files, videos, createId })
   const recorder = createRecorder({ database, files, videos, createId, feed })
   const services = { ...device, database, feed, library, recorder }
 
-  const persistence = {
-    storage: device.keyValueStorage,
-    dispatch: (action) => store.dispatch(action),
-  }
-
+  const persistence = { storage: device.keyValueStorage, dispatch }
   const store = configureStore({
     reducer: {
       settings: persistSlice(settingsReducer, SETTINGS_FORMAT, persistence),
       profiles: persistSlice(profilesReducer, PROFILES_FORMAT, persistence),
+      snapshots: persistSlice(snapshotsReducer, SNAPSHOTS_FORMAT, persistence),
       live: liveReducer,
       recorder: recorderReducer,
       library: libraryReducer,
@@ -52,12 +61,13 @@ export function createAppCore(device) {
     devTools: false,
   })
 
-  device.lifeCycle.onForegroundChange((isInForeground) => {
-    if (isInForeground) resumeClock()
-    else suspendClock()
-    feed.refresh()
+  device.lifeCycle.onForegroundChange((isInForeground) =>
+    isInForeground ? resumeClock() : suspendClock(),
+  )
+  const persistor = persistStore(store, null, () => {
+    dispatch(restoreKnownBoxes())
+    dispatch(openLibrary())
   })
-  const persistor = persistStore(store, null, () => store.dispatch(openLibrary()))
 
   return { store, persistor, services }
 }

@@ -1,74 +1,113 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import {
+  ActionButton,
   AppBar,
   ColourDot,
-  LiveScoreboard,
+  IdentityNotice,
   Measured,
   PresenceFade,
-  PresenceNotice,
-  RadioBanner,
-  Screen,
+  RepeaterScreen,
+  Scoreboard,
   SignalBars,
+  StatusBand,
 } from '../components'
-import { useBoxName, useKeepAwake, useRouteBox } from '../hooks'
-import { selectBox } from '../redux'
+import { useBoxSummary, useRouteBoxId } from '../hooks'
+import { checkIdentity, selectIsSwapped, toggleBoxSides } from '../redux'
+import { LOST_BOARD_OPACITY, RADIUS } from '../theme'
+
+const BOARD_MARGIN = 12
+const MIN_WIDTH_FOR_RECORD_IN_BAR = 560
+
+const Repeater = ({ boxId, status, swapped, size: { width, height } }) => {
+  const bandHeight = Math.round(Math.min(Math.max(height * 0.09, 36), 80))
+  const boardSize = { width, height: height - bandHeight }
+
+  return (
+    <>
+      <PresenceFade testID="scoreboard" boxId={boxId}>
+        <View style={[boardSize, status?.kind === 'lost' && styles.lostBoard]}>
+          <Scoreboard boxId={boxId} swapped={swapped} {...boardSize} footerHeight={bandHeight} />
+        </View>
+      </PresenceFade>
+      <View style={styles.band}>
+        {status && (
+          <StatusBand
+            isVerbose
+            boxId={boxId}
+            status={status}
+            width={width}
+            height={bandHeight}
+            maxFontSize={bandHeight * 0.62}
+          />
+        )}
+      </View>
+    </>
+  )
+}
 
 const SingleBoxScreen = ({ navigation }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const boxId = useRouteBox()
-  const name = useBoxName(boxId)
-  const weapon = useSelector((state) => selectBox(state, boxId).bout?.weapon)
-  useKeepAwake()
+  const dispatch = useDispatch()
+  const boxId = useRouteBoxId()
+  const swapped = useSelector((state) => selectIsSwapped(state, boxId))
+  const { name, stripName, weapon, status } = useBoxSummary(boxId, swapped)
+  const isRecordInBar = useWindowDimensions().width >= MIN_WIDTH_FOR_RECORD_IN_BAR
 
-  const appBar = (
+  const recordButton = (
+    <ActionButton
+      mode={isRecordInBar ? 'tonal' : 'contained'}
+      icon="video"
+      label={t('singleBox.record')}
+      onPress={() => navigation.navigate('Recorder', { boxId })}
+    />
+  )
+  const swapAction = {
+    icon: swapped ? 'swap-horizontal-circle' : 'swap-horizontal',
+    label: t('common.swapSides'),
+    onPress: () => dispatch(toggleBoxSides(boxId)),
+  }
+  const editAction = {
+    icon: 'pencil',
+    label: t('singleBox.edit'),
+    onPress: () => dispatch(checkIdentity(boxId)) && navigation.navigate('BoxSettings', { boxId }),
+  }
+
+  const renderAppBar = (fullScreenAction) => (
     <AppBar
       title={name}
-      subtitle={weapon && t(`box.weapon.${weapon}`)}
-      before={<ColourDot boxId={boxId} size={11} />}
-      after={<SignalBars boxId={boxId} color={colors.onAppBar} size={12} />}
+      subtitle={[stripName, weapon].filter(Boolean).join(' · ') || null}
+      subtitleStart={<ColourDot boxId={boxId} size={11} />}
+      subtitleEnd={<SignalBars boxId={boxId} color={colors.onAppBar} size={12} />}
       onBack={navigation.goBack}
-      actions={[
-        {
-          icon: 'pencil',
-          label: t('singleBox.edit'),
-          onPress: () => navigation.navigate('BoxSettings', { boxId }),
-        },
-        {
-          icon: 'record-circle',
-          label: t('singleBox.record'),
-          color: colors.recordAction,
-          onPress: () => navigation.navigate('Recorder', { boxId }),
-        },
-      ]}
-    />
+      actions={[swapAction, fullScreenAction, editAction]}
+    >
+      {isRecordInBar && <View style={styles.recordInBar}>{recordButton}</View>}
+    </AppBar>
   )
 
   return (
-    <Screen appBar={appBar}>
-      <RadioBanner />
+    <RepeaterScreen
+      renderAppBar={renderAppBar}
+      footer={!isRecordInBar && <View style={styles.footer}>{recordButton}</View>}
+    >
+      <IdentityNotice boxId={boxId} />
       <Measured style={styles.board}>
-        {(size) => (
-          <>
-            <PresenceFade testID="scoreboard" boxId={boxId} style={size}>
-              <LiveScoreboard boxId={boxId} {...size} />
-            </PresenceFade>
-            <View style={styles.overLamps}>
-              <PresenceNotice boxId={boxId} />
-            </View>
-          </>
-        )}
+        {(size) => <Repeater boxId={boxId} status={status} swapped={swapped} size={size} />}
       </Measured>
-    </Screen>
+    </RepeaterScreen>
   )
 }
 
 const styles = StyleSheet.create({
-  board: { margin: 12 },
-  overLamps: { position: 'absolute', top: '4%', alignSelf: 'center' },
+  board: { margin: BOARD_MARGIN, marginBottom: 8 },
+  lostBoard: { opacity: LOST_BOARD_OPACITY },
+  band: { position: 'absolute', bottom: 0, borderRadius: RADIUS, overflow: 'hidden' },
+  recordInBar: { marginHorizontal: 8 },
+  footer: { marginHorizontal: BOARD_MARGIN, marginBottom: BOARD_MARGIN },
 })
 
 export default SingleBoxScreen

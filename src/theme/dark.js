@@ -1,4 +1,4 @@
-import { amber, green, indigo, neutral, periwinkle, red } from './palette'
+import { amber, createStatusColors, green, indigo, neutral, periwinkle, red } from './palette'
 
 const roles = {
   primary: periwinkle(83),
@@ -22,11 +22,15 @@ export default {
   appBar: neutral(14),
   onAppBar: roles.onSurface,
   onAppBarMuted: roles.onSurfaceVariant,
-  recordAction: red(70),
   warning: amber(60),
   breakClock: roles.primary,
+  priorityClock: amber(60),
+  status: createStatusColors({
+    finished: { background: neutral(96), foreground: neutral(5) },
+    muted: { background: neutral(22), foreground: roles.onSurface },
+  }),
   fencer: { left: red(61), right: green(47) },
-  cardEdge: 'transparent',
+  iconEdge: 'transparent',
   toast: indigo(34),
   onToast: neutral(100),
 }

@@ -17,6 +17,7 @@ export const typefaces = {
   regular: { fontFamily: 'Barlow_400Regular' },
   medium: { fontFamily: 'Barlow_500Medium' },
   strong: { fontFamily: 'Barlow_600SemiBold' },
+  condensed: { fontFamily: 'BarlowSemiCondensed_700Bold' },
   digits: { fontFamily: 'BarlowSemiCondensed_700Bold', fontVariant: ['tabular-nums'] },
 }
 

@@ -1,4 +1,4 @@
-import { amber, green, indigo, neutral, periwinkle, red } from './palette'
+import { amber, createStatusColors, green, indigo, neutral, periwinkle, red } from './palette'
 
 const roles = {
   primary: indigo(40),
@@ -22,11 +22,15 @@ export default {
   appBar: roles.primary,
   onAppBar: roles.onPrimary,
   onAppBarMuted: periwinkle(90),
-  recordAction: red(80),
   warning: amber(26),
   breakClock: roles.primary,
+  priorityClock: roles.onSurface,
+  status: createStatusColors({
+    finished: { background: neutral(9), foreground: neutral(100) },
+    muted: { background: neutral(87), foreground: roles.onSurface },
+  }),
   fencer: { left: red(45), right: green(30) },
-  cardEdge: neutral(25),
+  iconEdge: neutral(25),
   toast: indigo(24),
   onToast: neutral(100),
 }

@@ -16,6 +16,24 @@ export function translucent(colour, opacity) {
   return Color(colour).alpha(opacity).string()
 }
 
+/** Returns each status band's colours. `finished` and `muted` depend on the theme. */
+export function createStatusColors({ finished, muted }) {
+  const createLightBand = (background) => ({ background, foreground: neutral(5) })
+  const createDarkBand = (background) => ({ background, foreground: neutral(100) })
+  return {
+    check: createLightBand(amber(60)),
+    finished,
+    break: createLightBand(periwinkle(83)),
+    time: createLightBand('#8be0f0'),
+    unconfirmed: createLightBand('#f7a8d8'),
+    last: createDarkBand(indigo(42)),
+    lost: createDarkBand(neutral(38)),
+    fading: createDarkBand(neutral(38)),
+    idle: muted,
+    sleeping: muted,
+  }
+}
+
 /** Uses that are the same in both themes: lamps always sit in dark wells. */
 export const constantUses = {
   housing: neutral(6),
@@ -27,6 +45,8 @@ export const constantUses = {
   lampEdge: { left: '#7a2a32', right: '#17623d' },
   whiteLamp: neutral(100),
   card: { yellow: '#ffd60a', red: red(63) },
+  amber: amber(60),
+  onAmber: neutral(5),
   onCard: neutral(5),
   box: {
     blue: '#4c8dff',
@@ -44,5 +64,6 @@ export const constantUses = {
   stageScrim: translucent(neutral(6), 0.82),
   shutter: red(61),
   recording: red(42),
+  toastAction: amber(70),
   onRecording: neutral(100),
 }

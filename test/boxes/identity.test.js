@@ -1,193 +1,224 @@
-import * as fc from 'fast-check'
-import { fenceAllDay } from '../../dev/hall/fencing'
-import { createRandom } from '../../dev/hall/random'
-import { createSimulatedBox } from '../../dev/hall/simulatedBox'
-import { listen } from '../support/listening'
+import { MINUTE } from '../../src/time'
+import { createFeedHarness } from '../support/feedHarness'
 
-const FIRST = { address: 'A', leftScore: 3 }
-const TWIN = { address: 'B', leftScore: 9 }
+const createBox = (address, score, fields) => ({ address, score, ...fields })
 
-function leftScores({ listedIds, views }) {
-  return Object.fromEntries(listedIds.map((boxId) => [boxId, views[boxId].bout.leftScore]))
+/** Returns a harness in which each of `boxes` is labelled with its address. */
+function labelBoxes(...boxes) {
+  const harness = createFeedHarness()
+  harness.advertise(2000, ...boxes)
+  harness.listedIds.forEach((boxId, index) => harness.setLabel(boxId, boxes[index].address))
+  return harness
 }
 
-test.each([
-  ['the same bout', 3],
-  ['a new point', 4],
-  ['a clear', 0],
-])('a box that rotates with %s keeps its ID and never fades', (name, leftScore) => {
-  const presences = new Set()
-  const heard = listen({ onView: (boxId, { presence }) => presences.add(`${boxId} ${presence}`) })
-  heard.during(1000, FIRST)
-  heard.during(5000, { address: 'A2', leftScore })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': leftScore })
-  expect([...presences]).toEqual(['SkF:1 active'])
-})
-
-test('a straggler from the old address makes no twin', () => {
-  const heard = listen()
-  heard.during(1000, FIRST)
-  heard.during(200, { ...FIRST, address: 'A2' }, FIRST)
-  heard.during(2000, { ...FIRST, address: 'A2' })
-  expect(heard.listedIds).toEqual(['SkF:1'])
-})
-
-test('an old address that speaks again keeps its box', () => {
-  const heard = listen()
-  heard.during(1000, FIRST)
-  heard.during(4000, TWIN)
-  heard.during(1000, FIRST, TWIN)
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 3, 'SkF:1 #2': 9 })
-})
-
-test('twins that rotate at the same instant are followed by their bouts', () => {
-  const heard = listen()
-  heard.during(1000, FIRST, { ...TWIN, leftScore: 4 })
-  heard.during(1000, { address: 'B2', leftScore: 4 }, { ...FIRST, address: 'A2' })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 3, 'SkF:1 #2': 4 })
-  expect(heard.feed.addressOf('SkF:1')).toBe('A2')
-})
-
-test('twins at the same score are told apart by their clocks', () => {
-  const heard = listen()
-  heard.during(1000, { address: 'A', clockMs: 95_000 }, { address: 'B', clockMs: 96_000 })
-  heard.during(1000, { address: 'B2', clockMs: 96_000 }, { address: 'A2', clockMs: 95_000 })
-  expect(heard.listedIds.map(heard.feed.addressOf)).toEqual(['A2', 'B2'])
-})
-
-test('a pause in the scan does not hand a box to its twin', () => {
-  const heard = listen()
-  heard.during(1000, FIRST)
-  heard.during(100, TWIN)
-  heard.during(6000)
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 3 })
-})
-
-test('after a restart, twins go by their last addresses', () => {
-  const profiles = { 'SkF:1': { lastAddress: 'A' }, 'SkF:1 #2': { lastAddress: 'gone' } }
-  const heard = listen({ profiles })
-  heard.during(300, TWIN)
-  heard.during(1500, TWIN, FIRST)
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 3, 'SkF:1 #2': 9 })
-})
-
-test('a twin remembered from another day does not steal a box that is switched off and on', () => {
-  const heard = listen({ profiles: { 'SkF:1 #2': {}, 'SkF:1': {} } })
-  heard.during(2000, TWIN)
-  heard.during(5000)
-  heard.during(3000, { address: 'B2' })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 0 })
-})
-
-test('a nameless address that continues a bout is that box', () => {
-  const heard = listen()
-  heard.during(1000, FIRST)
-  heard.during(5000, { address: 'A2', name: null, leftScore: 4 })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 4 })
-})
-
-test('a nameless box is listed by its address after 2 s, and joins its name when that comes', () => {
-  const heard = listen()
-  const onMove = jest.fn()
-  const nameless = { address: '5E:00:12:9B:a4:1c', name: null }
-  heard.feed.onMove(onMove)
-
-  heard.during(1900, nameless)
-  expect(heard.listedIds).toEqual([])
-  heard.during(200, nameless)
-  expect(heard.listedIds).toEqual(['A41C'])
-  heard.during(100, { ...nameless, name: 'SkF:4' })
-  heard.during(3000, nameless)
-  expect(heard.listedIds).toEqual(['SkF:4'])
-  expect(onMove.mock.calls).toEqual([[{ from: 'A41C', to: 'SkF:4' }]])
-})
-
-test('a nameless address that was matched wrongly leaves when its name comes', () => {
-  const heard = listen()
-  heard.during(1000, { address: 'A' })
-  heard.during(2500, { address: 'C', name: null })
-  expect(heard.feed.addressOf('SkF:1')).toBe('C')
-  heard.during(1000, { address: 'C', name: 'SkF:7', leftScore: 1 })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 0, 'SkF:7': 1 })
-})
-
-test('a twin that is given another strip number leaves no ghost', () => {
-  const heard = listen()
-  heard.during(1000, FIRST, TWIN)
-  heard.during(500, FIRST, { ...TWIN, name: 'SkF:5' })
-  expect(leftScores(heard)).toEqual({ 'SkF:1': 3, 'SkF:5': 9 })
-})
-
-describe('in random halls that lose half their packets', () => {
-  const TICK_MS = 100
-  const SETTLING_MS = 6000
-
-  // The passivity clock, which identity ignores, carries each box's serial number.
-  function buildBoxes(random) {
-    const boxes = [
-      { strip: 1, weapon: 'foil', period: 1, clockMs: 150_000 },
-      { strip: 1, weapon: 'foil', period: 3, leftScore: 6, rightScore: 4 },
-      { strip: 1, weapon: 'epee', canPowerCycle: true },
-      { strip: 2, weapon: 'epee', period: 2, leftScore: 7, canPowerCycle: true },
-      { strip: 3, weapon: 'foil', period: 2, rightScore: 9, canPowerCycle: true },
-    ]
-    return boxes.map(({ canPowerCycle, ...fields }, index) => {
-      const box = createSimulatedBox({ address: random.address(), ...fields })
-      box.play(fenceAllDay(box, random, 45))
-      return Object.assign(box, { serial: index + 1, canPowerCycle, namedAt: 0, onAt: 0 })
+describe('a strip number with one box', () => {
+  test.each([
+    ['the same bout', '3-0'],
+    ['a new point', '4-0'],
+    ['a clear', '0-0'],
+    ['an unrelated bout', '9-12'],
+  ])('follows a new address that shows %s, without fading', (name, score) => {
+    const presences = new Set()
+    const harness = createFeedHarness({
+      onView: (boxId, { presence }) => presences.add(`${boxId} ${presence}`),
     })
-  }
-
-  function disturb(boxes, random, at) {
-    const rotate = (box) =>
-      Object.assign(box, {
-        address: random.address(),
-        namedAt: Math.max(at, box.onAt) + random.pick([0, 400, 1500]),
-      })
-    const box = random.pick(boxes)
-    if (random.chance(0.3)) return boxes.forEach(rotate)
-    if (box.canPowerCycle && random.chance(0.4)) {
-      box.clear()
-      box.onAt = at + random.between(1000, 2500)
-    }
-    rotate(box)
-  }
-
-  function runHall(seed) {
-    jest.clearAllTimers()
-    const random = createRandom(seed)
-    const boxes = buildBoxes(random)
-    const pairings = new Set()
-    const heard = listen({
-      onView: (boxId, { bout }) =>
-        boxId.startsWith('SkF') && pairings.add(`${boxId} is ${bout.passivityMs / 1000}`),
-    })
-
-    for (let at = 0; at < 15 * SETTLING_MS; at += TICK_MS) {
-      if (at > 0 && at % SETTLING_MS === 0) {
-        expect(heard.listedIds).toEqual(['SkF:1', 'SkF:1 #2', 'SkF:1 #3', 'SkF:2', 'SkF:3'])
-        disturb(boxes, random, at)
-      }
-      for (const box of boxes) {
-        box.advanceTo(at)
-        box.set({ passivityMs: box.serial * 1000 })
-        const isNamed = at >= box.namedAt && random.chance(0.8)
-        if (at < box.onAt || random.chance(0.5)) continue
-        heard.hall.advertise({ ...box.packet(), ...(!isNamed && { name: null }) })
-      }
-      jest.advanceTimersByTime(TICK_MS)
-    }
-    return [...pairings]
-  }
-
-  test('each ID shows one bout, lone boxes keep theirs, and no ghost is left', () => {
-    fc.assert(
-      fc.property(fc.noShrink(fc.nat(1e6)), (seed) => {
-        const pairings = runHall(seed)
-        expect(pairings).toHaveLength(5)
-        expect(pairings).toEqual(expect.arrayContaining(['SkF:2 is 4', 'SkF:3 is 5']))
-      }),
-      { numRuns: 40, examples: [[894052]] },
-    )
+    harness.advertise(1000, createBox('A', '3-0'))
+    harness.setLabel('SkF:1', 'A')
+    harness.advertise(5000, createBox('A2', score))
+    expect(harness.getScoresByLabel()).toEqual({ A: score })
+    expect([...presences]).toEqual(['SkF:1 active'])
   })
+
+  test('follows a spare that overlapped it for 3 s', () => {
+    const harness = labelBoxes(createBox('A', '4-3'))
+    harness.advertise(3000, createBox('A', '4-3'), createBox('N', '0-0'))
+    harness.advertise(3000, createBox('N', '0-0'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '0-0' })
+    expect(harness.listedIds).toEqual(['SkF:1'])
+  })
+
+  test.each([400, 1500])(
+    'has one row when a packet from its old address is %i ms late',
+    (delayMs) => {
+      const boxIds = new Set()
+      const harness = createFeedHarness({ onView: (boxId) => boxIds.add(boxId) })
+      harness.advertise(1000, createBox('A', '4-3'))
+      harness.advertise(delayMs, createBox('A2', '4-3'))
+      harness.advertise(100, createBox('A2', '4-3'), createBox('A', '4-3'))
+      harness.advertise(5000, createBox('A2', '5-3'))
+      expect([...boxIds]).toEqual(['SkF:1'])
+      expect(harness.views['SkF:1'].bout.leftScore).toBe(5)
+    },
+  )
+
+  test('is kept after a box in another hall was received briefly', () => {
+    const harness = labelBoxes(createBox('A', '5-3'))
+    harness.advertise(3000, createBox('A', '5-3'), createBox('N', '0-0', { rssi: -95 }))
+    harness.advertise(5000, createBox('A', '5-3'))
+    harness.lockPhone(10_000)
+    harness.advertise(2000, createBox('A2', '0-0'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '0-0' })
+  })
+
+  test('returns to its old address if that advertises again', () => {
+    const harness = labelBoxes(createBox('A', '3-0'))
+    harness.advertise(MINUTE, createBox('B', '9-0'))
+    harness.advertise(1500, createBox('A', '3-0'), createBox('B', '9-0'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '3-0' })
+    expect(harness.listedIds).toEqual(['SkF:1', 'SkF:1 #2'])
+  })
+
+  test('is not given to an address that was received once before a dropout', () => {
+    const harness = labelBoxes(createBox('A', '3-0'))
+    harness.advertise(100, createBox('B', '9-0'))
+    harness.advertise(6000)
+    expect(harness.views['SkF:1'].bout.leftScore).toBe(3)
+  })
+})
+
+describe.each([
+  ['a locked phone', (harness, durationMs) => harness.lockPhone(durationMs)],
+  ['being out of range', (harness, durationMs) => jest.advanceTimersByTime(durationMs)],
+])('twins, after %s', (name, passGap) => {
+  test('all keep their labels when the first to return has scored', () => {
+    const harness = labelBoxes(createBox('A', '1-1'), createBox('B', '3-3'), createBox('C', '9-12'))
+    passGap(harness, 40_000)
+    harness.advertise(2000, createBox('A2', '3-2'))
+    harness.advertise(3000, createBox('A2', '3-2'), createBox('B2', '3-3'), createBox('C2', '9-12'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '3-2', B: '3-3', C: '9-12' })
+  })
+
+  test('take the only pairing that fits', () => {
+    const harness = labelBoxes(createBox('A', '4-0'), createBox('B', '2-3'))
+    passGap(harness, MINUTE)
+    harness.advertise(2000, createBox('B2', '2-6'), createBox('A2', '4-3'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '4-3', B: '2-6' })
+  })
+
+  test('rank a box that was already silent last', () => {
+    const harness = labelBoxes(createBox('A', '0-0'), createBox('B', '4-3'))
+    harness.advertise(20_000, createBox('B', '4-3'))
+    passGap(harness, 2 * MINUTE)
+    harness.advertise(2000, createBox('B2', '1-0'))
+    expect(harness.getScoresByLabel()).toEqual({ A: 'lost', B: '1-0' })
+  })
+
+  test('are asked about when no pairing wins', () => {
+    const harness = labelBoxes(createBox('A', '4-3'), createBox('B', '0-0'))
+    passGap(harness, 20 * MINUTE)
+    harness.advertise(2000, createBox('X', '0-0'), createBox('Y', '4-2'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '?', B: '?' })
+  })
+})
+
+describe('twins', () => {
+  test('at the same score are told apart by their clocks', () => {
+    const harness = labelBoxes(
+      createBox('A', '0-0', { clockMs: 95_000 }),
+      createBox('B', '0-0', { clockMs: 96_000 }),
+    )
+    harness.advertise(
+      3000,
+      createBox('B2', '0-0', { clockMs: 96_000 }),
+      createBox('A2', '0-0', { clockMs: 95_000 }),
+    )
+    expect(harness.snapshots).toMatchObject({
+      'SkF:1': { address: 'A2' },
+      'SkF:1 #2': { address: 'B2' },
+    })
+  })
+
+  test('are established by overlapping for a minute', () => {
+    const harness = labelBoxes(createBox('A', '4-3'))
+    harness.advertise(62_000, createBox('A', '4-3'), createBox('B', '1-1'))
+    harness.advertise(15_000, createBox('B', '1-1'))
+    expect(harness.getScoresByLabel()).toEqual({ A: 'lost' })
+  })
+
+  test('are merged when the user switches a lost one to the other', () => {
+    const harness = labelBoxes(createBox('A', '4-3'))
+    harness.advertise(62_000, createBox('A', '4-3'), createBox('B', '1-1'))
+    harness.advertise(15_000, createBox('B', '1-1'))
+    harness.feed.confirmBox('SkF:1', 'SkF:1 #2')
+    expect(harness.getScoresByLabel()).toEqual({ A: '1-1' })
+    expect(harness.listedIds).toEqual(['SkF:1'])
+  })
+
+  test('with no profile are never asked about', () => {
+    const harness = createFeedHarness()
+    harness.advertise(62_000, createBox('A', '0-0'), createBox('B', '0-0'))
+    harness.lockPhone(MINUTE)
+    harness.advertise(3000, createBox('X', '0-0'), createBox('Y', '0-0'))
+    expect(harness.unconfirmedIds).toEqual([])
+  })
+})
+
+describe('while the app asks which twin is which', () => {
+  const LIVE_BOXES = [createBox('X', '0-0'), createBox('Y', '4-2')]
+  let harness
+
+  const findIdByLeftScore = (leftScore) =>
+    harness.listedIds.find((id) => harness.views[id].bout.leftScore === leftScore)
+
+  beforeEach(() => {
+    harness = labelBoxes(createBox('A', '4-3'), createBox('B', '0-0'))
+    harness.lockPhone(20 * MINUTE)
+    harness.advertise(30_000, ...LIVE_BOXES)
+  })
+
+  test('both bouts are live', () => {
+    expect(harness.listedIds.map((id) => harness.views[id].presence)).toEqual(['active', 'active'])
+  })
+
+  test('the guess is not stored', () => {
+    expect(Object.values(harness.snapshots).map(({ address }) => address)).toEqual(['A', 'B'])
+  })
+
+  test('a later rotation does not turn the guess into a fact', () => {
+    harness.advertise(5000, createBox('X2', '0-0'), createBox('Y2', '4-2'))
+    expect(harness.getScoresByLabel()).toEqual({ A: '?', B: '?' })
+  })
+
+  test.each([
+    [4, { A: '4-2', B: '0-0' }],
+    [0, { A: '0-0', B: '4-2' }],
+  ])('one answer, the bout with a left score of %i, settles both', (leftScore, expected) => {
+    harness.feed.confirmBox('SkF:1', findIdByLeftScore(leftScore))
+    harness.advertise(5000, ...LIVE_BOXES)
+    expect(harness.getScoresByLabel()).toEqual(expected)
+  })
+
+  test('"None of these" leaves that label on no bout, and the other in doubt', () => {
+    harness.feed.confirmBox('SkF:1', null)
+    harness.advertise(5000, ...LIVE_BOXES)
+    expect(harness.getScoresByLabel()).toEqual({ A: 'lost', B: '?' })
+    expect(harness.listedIds).toHaveLength(2)
+  })
+})
+
+describe('after a restart', () => {
+  test('twins of different weapons keep their labels at new addresses', () => {
+    const twins = ['foil', 'epee', 'sabre'].map((weapon, index) =>
+      createBox(weapon, `${index}-0`, { weapon }),
+    )
+    const harness = labelBoxes(...twins).restartApp()
+    harness.advertise(
+      2000,
+      ...twins.map((twin) => ({ ...twin, address: `new ${twin.address}` })).reverse(),
+    )
+    expect(harness.getScoresByLabel()).toEqual({ foil: '0-0', epee: '1-0', sabre: '2-0' })
+  })
+
+  test.each(['A', 'A2'])(
+    'an unlabelled twin at address %s does not take the label of an absent one',
+    (address) => {
+      let harness = createFeedHarness()
+      harness.advertise(2000, createBox('B', '0-0', { weapon: 'epee' }), createBox('A', '0-0'))
+      harness.setLabel('SkF:1', 'épée')
+      harness = harness.restartApp()
+      harness.advertise(10_000, createBox(address, '0-0'))
+      expect(harness.getScoresByLabel()).toEqual({ épée: 'lost' })
+      expect(harness.listedIds).toEqual(['SkF:1 #2'])
+    },
+  )
 })

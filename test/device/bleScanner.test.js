@@ -1,7 +1,7 @@
 import { Linking } from 'react-native'
 import { radio } from '../fakes/bluetooth'
 import { createBleScanner } from '../../src/device/bluetooth/bleScanner'
-import { listen, packet } from '../support/listening'
+import { createFeedHarness, createPacket } from '../support/feedHarness'
 
 const advanceTime = (ms) => jest.advanceTimersByTimeAsync(ms)
 
@@ -12,7 +12,10 @@ async function start(conditions) {
   scanner = createBleScanner()
   const seen = { unavailableReasons: [], presences: new Set() }
   scanner.onStateChange(() => seen.unavailableReasons.push(scanner.unavailableReason))
-  listen({ scanner, onView: (boxId, { presence }) => seen.presences.add(`${boxId} ${presence}`) })
+  createFeedHarness({
+    scanner,
+    onView: (boxId, { presence }) => seen.presences.add(`${boxId} ${presence}`),
+  })
   await advanceTime(600)
   return seen
 }
@@ -20,7 +23,7 @@ async function start(conditions) {
 function isHearing() {
   const listener = jest.fn()
   const unsubscribe = scanner.onPacket(listener)
-  radio.advertise(packet())
+  radio.advertise(createPacket())
   unsubscribe()
   return listener.mock.calls.length === 1
 }
@@ -31,14 +34,14 @@ test('scans with no filter, for duplicates, at low latency, and reports the loca
   await start()
   const listener = jest.fn()
   scanner.onPacket(listener)
-  radio.advertise(packet())
+  radio.advertise(createPacket())
   expect(radio.starts).toMatchObject([{ uuids: null, allowDuplicates: true, scanMode: 2 }])
-  expect(listener).toHaveBeenCalledWith(packet())
+  expect(listener).toHaveBeenCalledWith(createPacket())
 })
 
 test('an idle box stays active for eight hours, though old scans are slowed and muted', async () => {
   const { presences } = await start()
-  const idle = packet()
+  const idle = createPacket()
   for (let second = 0; second < 8 * 3600; second++) {
     radio.advertise(idle)
     jest.advanceTimersByTime(1000)

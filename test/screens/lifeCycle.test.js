@@ -11,10 +11,6 @@ beforeEach(async () => {
   act(() => app.store.dispatch(watchBox('SkF:4')))
 })
 
-async function pressEach(...names) {
-  for (const name of names) await press(name)
-}
-
 test('after 20 minutes asleep, a box is lost at once, with its true age', async () => {
   await press(/^Strip 4/)
   act(() => phone.sleep(20 * MINUTE))
@@ -30,7 +26,7 @@ test('a wall-clock change in the foreground leaves a box active', async () => {
 })
 
 test('recreating the Activity during a recording saves it once', async () => {
-  await pressEach(/^Strip 4/, 'Record', 'Start recording')
+  await press(/^Strip 4/, 'Record', 'Start recording')
   await wait(4000)
   await recreateActivity(app)
   expect(selectRecordings(app.store.getState())).toMatchObject([{ finalLeft: 3 }])
@@ -50,7 +46,7 @@ describe.each([
   ['the Recorder', ['Library', 'Record without a box']],
 ])('%s', (name, buttonNames) => {
   test('keeps the display on while it is open', async () => {
-    await pressEach(...buttonNames)
+    await press(...buttonNames)
     expect(phone.awakeTags.size).toBe(1)
     await press('Back')
     expect(phone.awakeTags.size).toBe(0)
@@ -58,7 +54,7 @@ describe.each([
 
   test('lets the display sleep when Keep awake is off', async () => {
     act(() => app.store.dispatch(settingsChanged({ keepAwake: false })))
-    await pressEach(...buttonNames)
+    await press(...buttonNames)
     expect(phone.awakeTags.size).toBe(0)
   })
 })

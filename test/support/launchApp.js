@@ -1,3 +1,4 @@
+import { attachHall } from '../../dev/hall/attachHall'
 import { createHall } from '../../dev/hall/hall'
 import { createDevice } from '../../src/device'
 import i18n from '../../src/i18n'
@@ -18,7 +19,7 @@ export const advanceTime = (ms) => jest.advanceTimersByTimeAsync(ms)
 export function createProcess() {
   phone.killApp()
   const hall = createHall()
-  return { hall, core: createAppCore({ ...createDevice(), scanner: hall.scanner }) }
+  return { hall, core: createAppCore(attachHall(hall, createDevice())) }
 }
 
 /** Starts the app without its screens. */

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check'
+import i18n from '../../src/i18n'
 import { phone } from '../fakes/phone'
 import { loadSqlite } from '../fakes/sqlite'
 
@@ -28,6 +29,11 @@ jest.mock('expo-video-thumbnails', () => require('../fakes/video'))
 const printError = console.error
 console.error = (...args) =>
   String(args[0]).startsWith('[Pistelight]') ? phone.log.push(args) : printError(...args)
+
+i18n.options.saveMissing = true
+i18n.options.missingKeyHandler = (languages, namespace, key) => {
+  throw new Error(`Missing translation key ${key}`)
+}
 
 beforeAll(loadSqlite)
 

@@ -1,29 +1,49 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { Text, useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import i18n from '../../i18n'
 import { selectToast } from '../../redux'
-import { GUTTER, RADIUS, themedStyles } from '../../theme'
+import { GUTTER, RADIUS, row, themedStyles } from '../../theme'
+import ActionButton from '../controls/ActionButton'
 
-const MIN_READING_MS = 3500
-const READING_MS_PER_CHARACTER = 90
-const CLEAR_OF_BUTTONS = 88
+const MIN_DURATION_MS = 3500
+const MIN_UNDO_DURATION_MS = 7000
+const DURATION_MS_PER_CHARACTER = 90
+// Keeps a toast above the buttons at the bottom of a screen.
+const BOTTOM_OFFSET = 88
 
-const ToastCard = ({ text }) => {
+const ToastCard = ({ text, undoAction }) => {
   const styles = useStyles()
+  const { colors } = useTheme()
+  const dispatch = useDispatch()
+
+  function handleUndo() {
+    Toast.hide()
+    dispatch(undoAction)
+  }
+
   return (
     <View role="alert" style={styles.card}>
       <Text variant="bodyLarge" style={styles.text}>
         {text}
       </Text>
+      {undoAction && (
+        <ActionButton
+          label={i18n.t('common.undo')}
+          color={colors.toastAction}
+          onPress={handleUndo}
+        />
+      )}
     </View>
   )
 }
 
-const TOAST_TYPES = { info: ({ text1, isVisible }) => isVisible && <ToastCard text={text1} /> }
+const TOAST_TYPES = {
+  info: ({ text1, props, isVisible }) => isVisible && <ToastCard text={text1} {...props} />,
+}
 
 const Toasts = () => {
   const toast = useSelector(selectToast)
@@ -31,9 +51,11 @@ const Toasts = () => {
 
   useEffect(() => {
     if (!toast) return
-    const text = i18n.t(`toast.${toast.message}`)
-    const visibilityTime = Math.max(text.length * READING_MS_PER_CHARACTER, MIN_READING_MS)
-    Toast.show({ text1: text, visibilityTime })
+    const { message, values, undoAction } = toast
+    const text = i18n.t(`toast.${message}`, values)
+    const minDurationMs = undoAction ? MIN_UNDO_DURATION_MS : MIN_DURATION_MS
+    const visibilityTime = Math.max(text.length * DURATION_MS_PER_CHARACTER, minDurationMs)
+    Toast.show({ text1: text, visibilityTime, props: { undoAction } })
     AccessibilityInfo.announceForAccessibility(text)
   }, [toast])
 
@@ -42,21 +64,21 @@ const Toasts = () => {
       type="info"
       config={TOAST_TYPES}
       position="bottom"
-      bottomOffset={bottom + CLEAR_OF_BUTTONS}
+      bottomOffset={bottom + BOTTOM_OFFSET}
     />
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
+    ...row,
     maxWidth: 480,
     marginHorizontal: GUTTER,
-    paddingHorizontal: 20,
-    paddingVertical: 12,
+    paddingHorizontal: 4,
     borderRadius: RADIUS,
     backgroundColor: colors.toast,
   },
-  text: { color: colors.onToast },
+  text: { flexShrink: 1, paddingHorizontal: GUTTER, paddingVertical: 12, color: colors.onToast },
 }))
 
 export default Toasts

@@ -1,59 +1,52 @@
 import { memo } from 'react'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { FADED_OPACITY } from '../../boxes'
-import { centred, RADIUS, themedStyles } from '../../theme'
-import { boardLayout } from '../scoreboard/layout'
-import LiveScoreboard from './LiveScoreboard'
+import { LOST_BOARD_OPACITY, RADIUS, themedStyles } from '../../theme'
+import Scoreboard from '../scoreboard/Scoreboard'
+import StatusBand from './StatusBand'
 import TileHeader from './TileHeader'
+import { getTileMetrics, TILE_BORDER } from './tileMetrics'
 
-const BORDER = 2
-
-function measureTile({ width, height }) {
-  const headerHeight = Math.min(Math.max(Math.min(width * 0.1, height * 0.17), 22), 44)
-  const inset = 2 * (BORDER + Math.min(Math.min(width, height) * 0.028, 12))
-  // The grid also weighs tiles that are too small to hold anything.
-  const board = {
-    width: Math.max(width - inset, 1),
-    height: Math.max(height - headerHeight - inset, 1),
-  }
-  return { headerHeight, board }
-}
-
-/** The font size of the scores in a tile of this size. */
-export function tileScoreSize(size) {
-  return boardLayout(measureTile(size).board).scoreSize
-}
-
-/** A compact repeater in the box's colour. A lost box's name stays readable over its faint board. */
-const BoxTile = ({ boxId, colour, isLost, width, height, ...words }) => {
+/** A compact repeater in the box's colour. The status band covers only the passivity clock. */
+const BoxTile = ({ boxId, summary, colour, width, height }) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const { headerHeight, board } = measureTile({ width, height })
+  const { barFontSize, barHeight, padding, boardSize } = getTileMetrics({ width, height })
+  const { name, stripName, weapon, status } = summary
+  const isLost = status?.kind === 'lost'
   const backgroundColor = isLost ? colors.lostBox : colors.box[colour]
+  const barProps = {
+    boxId,
+    width: width - 2 * TILE_BORDER,
+    height: barHeight,
+    maxFontSize: barFontSize,
+  }
 
   return (
     <View style={[styles.tile, { width, height, backgroundColor }]}>
-      <TileHeader boxId={boxId} width={width - 2 * BORDER} height={headerHeight} {...words} />
-      <View style={styles.face}>
-        <View aria-hidden style={[board, isLost && styles.faint]}>
-          <LiveScoreboard boxId={boxId} {...board} />
+      <TileHeader {...barProps} name={name} stripName={stripName} weapon={weapon} />
+      <View style={[styles.body, { paddingTop: padding }]}>
+        <View aria-hidden style={[boardSize, isLost && styles.lostBoard]}>
+          <Scoreboard boxId={boxId} {...boardSize} footerHeight={barHeight} />
         </View>
+        {status && <StatusBand {...barProps} status={status} />}
       </View>
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
-  tile: { padding: BORDER, borderRadius: RADIUS },
-  face: {
-    ...centred,
+  tile: { padding: TILE_BORDER, borderRadius: RADIUS },
+  body: {
     flex: 1,
-    borderBottomLeftRadius: RADIUS - BORDER,
-    borderBottomRightRadius: RADIUS - BORDER,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADIUS - TILE_BORDER,
+    borderBottomRightRadius: RADIUS - TILE_BORDER,
     backgroundColor: colors.surface,
   },
-  faint: { opacity: FADED_OPACITY },
+  lostBoard: { opacity: LOST_BOARD_OPACITY },
 }))
 
 export default memo(BoxTile)

@@ -6,36 +6,40 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
-import { shallowEqual, useSelector } from 'react-redux'
-import { FADED_OPACITY, LOST_AFTER_MS, getOpacity } from '../../boxes'
-import { selectBox } from '../../redux'
+import { shallowEqual } from 'react-redux'
+import { FADED_OPACITY, getOpacity, LOST_AFTER_MS } from '../../boxes'
 import { getTimestampMs } from '../../clock'
+import { useBox } from '../../hooks'
 
-// The fade tells how long a box has been silent and nothing moves, so reduced motion keeps it.
-const STEADY = { easing: Easing.linear, reduceMotion: ReduceMotion.Never }
+// The fade shows how long a box has been silent and nothing moves, so reduced motion keeps it.
+const LINEAR_TIMING = { easing: Easing.linear, reduceMotion: ReduceMotion.Never }
 
-function selectPresence(state, boxId) {
-  const { presence, silentSince, bout } = selectBox(state, boxId)
-  return { presence, silentSince, sleeping: bout?.sleeping }
+function selectPresence({ presence, silentSinceMs, bout }) {
+  return { presence, silentSinceMs, sleeping: bout?.sleeping }
 }
 
-/** Dims a sleeping box and fades a silent one. */
-const PresenceFade = ({ boxId, lostOpacity = FADED_OPACITY, style, ...viewProps }) => {
-  const box = useSelector((state) => selectPresence(state, boxId), shallowEqual)
-  const opacity = useSharedValue(
-    box.presence === 'lost' ? lostOpacity : getOpacity(0, box.sleeping),
-  )
+function getSilenceMs({ presence, silentSinceMs }) {
+  return presence === 'fading' ? getTimestampMs() - silentSinceMs : 0
+}
+
+function getCurrentOpacity(box) {
+  return box.presence === 'lost' ? 1 : getOpacity(getSilenceMs(box), box.sleeping)
+}
+
+/** Dims a sleeping box and fades a silent one. A lost box is opaque, so that "Lost" is readable. */
+const PresenceFade = ({ boxId, style, ...viewProps }) => {
+  const box = useBox(boxId, selectPresence, shallowEqual)
+  const opacity = useSharedValue(getCurrentOpacity(box))
 
   useEffect(() => {
-    const silentMs = box.presence === 'fading' ? getTimestampMs() - box.silentSince : 0
-    opacity.set(box.presence === 'lost' ? lostOpacity : getOpacity(silentMs, box.sleeping))
+    opacity.set(getCurrentOpacity(box))
     if (box.presence !== 'fading') return
-    const duration = Math.max(LOST_AFTER_MS - silentMs, 0)
-    opacity.set(withTiming(FADED_OPACITY, { ...STEADY, duration }))
-  }, [opacity, box, lostOpacity])
+    const duration = Math.max(LOST_AFTER_MS - getSilenceMs(box), 0)
+    opacity.set(withTiming(FADED_OPACITY, { ...LINEAR_TIMING, duration }))
+  }, [opacity, box])
 
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  return <Animated.View style={[style, fade]} {...viewProps} />
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+  return <Animated.View style={[style, fadeStyle]} {...viewProps} />
 }
 
 export default PresenceFade

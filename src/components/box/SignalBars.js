@@ -1,15 +1,16 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
 import { MAX_BARS } from '../../boxes'
-import { selectBox } from '../../redux'
+import { useBox } from '../../hooks'
 
 const BARS = Array.from({ length: MAX_BARS }, (_, index) => index + 1)
 
+const selectBars = ({ bars }) => bars
+
 const SignalBars = ({ boxId, color, size = 16 }) => {
   const { t } = useTranslation()
-  const bars = useSelector((state) => selectBox(state, boxId).bars)
+  const bars = useBox(boxId, selectBars)
 
   return (
     <View role="img" aria-label={t('box.signal', { bars, max: MAX_BARS })} style={styles.meter}>

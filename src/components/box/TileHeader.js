@@ -1,70 +1,54 @@
 import { memo } from 'react'
 import { Text, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import { estimateTextEms } from '../../scoreboard'
 import { row, themedStyles, typefaces } from '../../theme'
 import SignalBars from './SignalBars'
+import { MIN_BAR_FONT_SIZE } from './tileMetrics'
 
-const SMALL = 0.8
-const MIN_FONT_SIZE = 10
-const ONE_LINE = { numberOfLines: 1, allowFontScaling: false }
+const MIN_DETAIL_FONT_SIZE = 9
+const SINGLE_LINE_PROPS = { numberOfLines: 1, allowFontScaling: false }
 
-/** A generous guess at a text's width in ems, since measuring it would cost a frame. */
-function emsOf(text) {
-  return text.length * 0.56 + text.replace(/[^A-Zmw]/g, '').length * 0.2
-}
-
-const Tag = ({ text, fontSize }) => {
-  const styles = useStyles()
-  return (
-    <View style={[styles.tag, { paddingHorizontal: fontSize * 0.6 }]}>
-      <Text {...ONE_LINE} style={[styles.tagText, { fontSize, lineHeight: fontSize * 1.35 }]}>
-        {text}
-      </Text>
-    </View>
-  )
-}
-
-/** When room is short the weapon gives way first, then the signal. The name and the tag stay. */
-const TileHeader = ({ boxId, name, weapon, tag, width, height }) => {
+/** In a narrow tile the weapon is omitted first, then the signal. The name and the strip stay. */
+const TileHeader = ({ boxId, name, stripName, weapon, width, height, maxFontSize }) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const essentialEms = emsOf(name) + (tag ? emsOf(tag) * SMALL + 1.4 : 0) + 1.2
-  const fontSize = Math.min(height * 0.6, width / essentialEms)
-  const spareEms = width / fontSize - essentialEms
+  const gap = maxFontSize / 4
+  const detailFontSize = Math.max(maxFontSize * 0.55, MIN_DETAIL_FONT_SIZE)
+  const signalSize = detailFontSize * 1.1
+  const getDetailWidth = (text) => estimateTextEms(text) * detailFontSize
 
-  if (tag && fontSize < MIN_FONT_SIZE) {
-    return (
-      <View style={[styles.twoLines, { height }]}>
-        <Text {...ONE_LINE} style={[styles.name, styles.nameOverTag]}>
-          {name}
-        </Text>
-        <Tag text={tag} fontSize={MIN_FONT_SIZE * SMALL} />
-      </View>
-    )
-  }
+  const nameWidthLimit = width - 4 * gap - getDetailWidth(stripName ?? '')
+  const fontSize = Math.max(
+    Math.min(maxFontSize, nameWidthLimit / estimateTextEms(name)),
+    MIN_BAR_FONT_SIZE,
+  )
+  const spareWidth = nameWidthLimit - estimateTextEms(name) * fontSize - 1.3 * signalSize - gap
+  const hasWeapon = weapon && spareWidth >= getDetailWidth(` · ${weapon}`)
 
   return (
-    <View style={[styles.header, { height, gap: fontSize / 3, paddingHorizontal: fontSize / 2.5 }]}>
-      <Text {...ONE_LINE} style={[styles.name, { fontSize }]}>
+    <View style={[styles.header, { height, gap, paddingHorizontal: 1.5 * gap }]}>
+      <Text {...SINGLE_LINE_PROPS} style={[styles.name, { fontSize }]}>
         {name}
       </Text>
-      <Text {...ONE_LINE} style={[styles.weapon, { fontSize: fontSize * SMALL }]}>
-        {spareEms > 4.5 && weapon}
+      <Text
+        {...SINGLE_LINE_PROPS}
+        style={[
+          styles.detail,
+          { fontSize: detailFontSize, marginTop: (fontSize - detailFontSize) * 0.7 },
+        ]}
+      >
+        {[stripName, hasWeapon && weapon].filter(Boolean).join(' · ')}
       </Text>
-      {tag && <Tag text={tag} fontSize={fontSize * SMALL} />}
-      {spareEms > 1.2 && <SignalBars boxId={boxId} color={colors.onBox} size={fontSize * 0.9} />}
+      {spareWidth >= 0 && <SignalBars boxId={boxId} color={colors.onBox} size={signalSize} />}
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   header: { ...row, paddingBottom: 2 },
-  twoLines: { alignItems: 'center' },
-  name: { ...typefaces.strong, flexShrink: 1, color: colors.onBox },
-  nameOverTag: { flexShrink: 0, marginTop: -2, fontSize: MIN_FONT_SIZE, lineHeight: 12 },
-  weapon: { ...typefaces.medium, flex: 1, color: colors.onBox },
-  tag: { borderRadius: 99, backgroundColor: colors.onBox },
-  tagText: { ...typefaces.strong, color: colors.onWell },
+  name: { ...typefaces.condensed, flexShrink: 1, color: colors.onBox },
+  detail: { ...typefaces.condensed, flexGrow: 1, flexShrink: 0, color: colors.onBox },
 }))
 
 export default memo(TileHeader)

@@ -1,28 +1,43 @@
-import { Text, TouchableRipple } from 'react-native-paper'
-import { centred, themedStyles, TOUCH_TARGET } from '../../theme'
+import { View } from 'react-native'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { centred, row, themedStyles, TOUCH_TARGET } from '../../theme'
+import Icon from './Icon'
 
-/** Paper's own Button is shorter than a touch target, and cuts a label that needs two lines. */
-const ActionButton = ({ label, mode = 'text', isDestructive, disabled, onPress }) => {
+const LABEL_COLOR_BY_MODE = {
+  text: 'primary',
+  tonal: 'onPrimaryContainer',
+  contained: 'onPrimary',
+}
+
+/** Paper's own Button is shorter than a touch target, and truncates a label that needs two lines. */
+const ActionButton = ({
+  label,
+  icon,
+  mode = 'text',
+  color,
+  isDestructive,
+  disabled,
+  style,
+  onPress,
+}) => {
   const styles = useStyles()
-  const isContained = mode === 'contained'
+  const { colors } = useTheme()
+  const labelColor = color ?? colors[isDestructive ? 'error' : LABEL_COLOR_BY_MODE[mode]]
   return (
     <TouchableRipple
       role="button"
+      aria-label={label}
       borderless
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.button, isContained && styles.contained, disabled && styles.disabled]}
+      style={[styles.button, styles[mode], disabled && styles.disabled, style]}
     >
-      <Text
-        variant="labelLarge"
-        style={[
-          styles.label,
-          isContained && styles.onContained,
-          isDestructive && styles.destructive,
-        ]}
-      >
-        {label}
-      </Text>
+      <View style={styles.content}>
+        {icon && <Icon name={icon} size={20} color={labelColor} />}
+        <Text variant="labelLarge" style={[styles.label, { color: labelColor }]}>
+          {label}
+        </Text>
+      </View>
     </TouchableRipple>
   )
 }
@@ -33,14 +48,15 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     minWidth: 64,
     paddingHorizontal: 14,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderRadius: TOUCH_TARGET / 2,
   },
+  tonal: { backgroundColor: colors.primaryContainer },
   contained: { paddingHorizontal: 28, backgroundColor: colors.primary },
+
   disabled: { opacity: 0.38 },
-  label: { color: colors.primary, fontSize: 16, textAlign: 'center' },
-  onContained: { color: colors.onPrimary },
-  destructive: { color: colors.error },
+  content: { ...row, gap: 6, maxWidth: '100%' },
+  label: { flexShrink: 1, fontSize: 16, textAlign: 'center' },
 }))
 
 export default ActionButton

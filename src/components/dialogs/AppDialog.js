@@ -10,7 +10,7 @@ import { Modal, Text } from 'react-native-paper'
 import { GUTTER, themedStyles } from '../../theme'
 import ActionButton from '../controls/ActionButton'
 
-/** Every dialog's frame. It scrolls, and stays above the keyboard. Render it inside a Portal. */
+/** Every dialog's frame. Its buttons stay in view, above the keyboard. Render it inside a Portal. */
 const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTypedText }) => {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -28,23 +28,25 @@ const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTy
           style={styles.modal}
           contentContainerStyle={[styles.card, { width }]}
         >
-          <ScrollView role="dialog" aria-label={title} keyboardShouldPersistTaps="handled">
-            <View style={styles.heading}>
-              <Text role="heading" variant="titleLarge">
-                {title}
-              </Text>
-              {help && (
-                <Text variant="bodyLarge" style={styles.help}>
-                  {help}
+          <View role="dialog" aria-label={title} style={styles.content}>
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollArea}>
+              <View style={styles.heading}>
+                <Text role="heading" variant="titleLarge">
+                  {title}
                 </Text>
-              )}
-            </View>
-            <View style={styles.body}>{children}</View>
+                {help && (
+                  <Text variant="bodyLarge" style={styles.help}>
+                    {help}
+                  </Text>
+                )}
+              </View>
+              <View style={styles.body}>{children}</View>
+            </ScrollView>
             <View style={styles.actions}>
               <ActionButton label={closeLabel ?? t('common.cancel')} onPress={onClose} />
               {action && <ActionButton {...action} />}
             </View>
-          </ScrollView>
+          </View>
         </Modal>
       </View>
     </KeyboardAvoidingView>
@@ -60,10 +62,18 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 24,
     backgroundColor: colors.raised,
   },
+  content: { flexShrink: 1 },
+  scrollArea: { flexGrow: 0 },
   heading: { gap: 8, padding: 24, paddingBottom: 12 },
   help: { color: colors.onSurfaceVariant },
   body: { paddingHorizontal: 24 - GUTTER },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 12 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
 }))
 
 export default AppDialog

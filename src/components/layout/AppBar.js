@@ -6,8 +6,16 @@ import IconAction from '../controls/IconAction'
 
 const MAX_TEXT_SCALE = 1.2
 
-/** `actions` are IconAction props. `before` and `after` flank the subtitle; `children` end the bar. */
-const AppBar = ({ title, subtitle, before, after, onBack, actions = [], children }) => {
+/** `actions` are IconAction props. `children` end the bar. */
+const AppBar = ({
+  title,
+  subtitle,
+  subtitleStart,
+  subtitleEnd,
+  onBack,
+  actions = [],
+  children,
+}) => {
   const { t } = useTranslation()
   const { onAppBar } = useTheme().colors
   const styles = useStyles()
@@ -23,13 +31,13 @@ const AppBar = ({ title, subtitle, before, after, onBack, actions = [], children
           {title}
         </Text>
         <View style={styles.secondLine}>
-          {before}
+          {subtitleStart}
           {subtitle && (
             <Text variant="bodySmall" style={styles.subtitle} {...oneLine}>
               {subtitle}
             </Text>
           )}
-          {after}
+          {subtitleEnd}
         </View>
       </View>
       {actions.map((action) => (
@@ -46,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
   indented: { paddingLeft: 12 },
   secondLine: { ...row, gap: 6 },
   title: { color: colors.onAppBar, fontSize: 20, lineHeight: 25 },
-  subtitle: { color: colors.onAppBarMuted, fontSize: 14 },
+  subtitle: { flexShrink: 1, color: colors.onAppBarMuted, fontSize: 14 },
 }))
 
 export default AppBar

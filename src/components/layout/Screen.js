@@ -3,8 +3,8 @@ import { NavigationBar } from 'expo-navigation-bar'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { themedStyles } from '../../theme'
 
-/** A screen's ground, with its body clear of the notch and the home bar. */
-const Screen = ({ appBar, children }) => {
+/** Keeps a screen's body clear of the notch and the home bar. `isDark` is for full-screen video. */
+const Screen = ({ appBar, isDark, children }) => {
   const styles = useStyles()
   const { top, bottom, left, right } = useSafeAreaInsets()
   const insets = {
@@ -15,8 +15,9 @@ const Screen = ({ appBar, children }) => {
   }
 
   return (
-    <View style={[styles.screen, !appBar && styles.stage]}>
-      {appBar || <NavigationBar style="light" />}
+    <View style={[styles.screen, isDark && styles.dark]}>
+      {appBar}
+      {isDark && <NavigationBar style="light" />}
       <View role="main" style={[styles.body, insets]}>
         {children}
       </View>
@@ -26,8 +27,7 @@ const Screen = ({ appBar, children }) => {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // A screen without `appBar` shows full-screen video, so its background is dark in both themes.
-  stage: { backgroundColor: colors.stage },
+  dark: { backgroundColor: colors.stage },
   body: { flex: 1 },
 }))
 

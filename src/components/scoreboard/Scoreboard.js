@@ -1,38 +1,83 @@
-import { useMemo } from 'react'
-import { getClockPhase, getDisplaySide, SIDES } from '../../boxes'
-import Clock from './Clock'
-import FencerSide, { fencerOf } from './FencerSide'
-import { Housing } from './Lamp'
-import { boardLayout } from './layout'
-import ScoreDivider from './ScoreDivider'
+import { memo, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTheme } from 'react-native-paper'
+import { shallowEqual } from 'react-redux'
+import { getClockPhase, SIDES } from '../../boxes'
+import { useBox } from '../../hooks'
+import {
+  buildBackgroundShapes,
+  buildCaptionShapes,
+  buildClockShape,
+  buildFencerShapes,
+  buildPassivityShape,
+  getBoardLayout,
+  getFencerState,
+} from '../../scoreboard'
+import renderShape from './Shape'
 
-/** Draws a bout into a parent of the given size: for the full view, a tile or an overlay. */
-const Scoreboard = ({ bout, width, height, layOut = boardLayout, swapped = false }) => {
-  // Épée has no white lamps. Should a box send white all the same, the main lamp shows it.
-  const hasWhiteLamps = bout.weapon !== 'epee'
-  const layout = useMemo(
-    () => layOut({ width, height }, hasWhiteLamps),
-    [layOut, width, height, hasWhiteLamps],
-  )
+const selectBout = ({ bout }) => bout
+const selectHasWhiteLamps = ({ bout }) => bout?.weapon !== 'epee'
+
+const Fencer = memo(
+  function Fencer({ fencer, layout, context }) {
+    return buildFencerShapes(fencer, layout[fencer.displaySide], context).map(renderShape)
+  },
+  ({ fencer: previousFencer, ...previousProps }, { fencer, ...props }) =>
+    shallowEqual(previousFencer, fencer) && shallowEqual(previousProps, props),
+)
+
+const Caption = memo(function Caption({ phase, period, isPool, frame, context }) {
+  return buildCaptionShapes({ phase, period, isPool }, frame, context).map(renderShape)
+})
+
+// This is all that renders when a clock ticks, so it has no other hook.
+const LiveParts = ({ boxId, swapped, layout, context, passivityCaption }) => {
+  const bout = useBox(boxId, selectBout)
+  if (!bout) return null
+  const phase = getClockPhase(bout)
+  const { caption, clock, passivity } = layout.middle
 
   return (
     <>
-      {layout.housing && <Housing frame={layout.housing} />}
-      {layout.middle.divider && <ScoreDivider frame={layout.middle.divider} />}
-      {SIDES.map((side) => {
-        const standsOn = getDisplaySide(side, swapped)
-        const fencer = fencerOf(bout, side)
-        return <FencerSide key={side} frames={layout[standsOn]} standsOn={standsOn} {...fencer} />
-      })}
-      <Clock
-        frames={layout.middle}
-        phase={getClockPhase(bout)}
+      {SIDES.map((side) => (
+        <Fencer
+          key={side}
+          fencer={getFencerState(bout, side, swapped)}
+          layout={layout}
+          context={context}
+        />
+      ))}
+      <Caption
+        phase={phase}
         period={bout.period}
-        clockMs={bout.clockMs}
-        passivityMs={bout.passivityMs}
+        isPool={bout.isPool}
+        frame={caption}
+        context={context}
       />
+      {renderShape(buildClockShape(bout.clockMs, phase, clock, context))}
+      {bout.passivityMs !== null &&
+        renderShape(buildPassivityShape(passivityCaption, bout.passivityMs, passivity, context))}
     </>
   )
 }
 
-export default Scoreboard
+/** Draws a box's live bout into a parent of the given size, for the full view or a tile. */
+const Scoreboard = ({ boxId, width, height, footerHeight, swapped = false }) => {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const hasWhiteLamps = useBox(boxId, selectHasWhiteLamps)
+  const context = useMemo(() => ({ colors, t }), [colors, t])
+  const layout = useMemo(
+    () => getBoardLayout({ width, height }, { hasWhiteLamps, footerHeight }),
+    [width, height, hasWhiteLamps, footerHeight],
+  )
+
+  return (
+    <>
+      {buildBackgroundShapes(layout, colors).map(renderShape)}
+      <LiveParts {...{ boxId, swapped, layout, context }} passivityCaption={t('board.passivity')} />
+    </>
+  )
+}
+
+export default memo(Scoreboard)

@@ -8,7 +8,11 @@ import { logError } from '../../logger'
 export function openJournal({ database, feed }, draft) {
   const startedAt = getTimestampMs()
   const writer = createTimelineWriter(startedAt)
-  const unfollow = draft.boxId ? feed.follow(draft.boxId, writer.hear) : null
+  const unfollow = draft.boxId
+    ? feed.subscribe(draft.boxId, {
+        onReading: ({ timestampMs, ...update }) => writer.hear({ ...update, at: timestampMs }),
+      })
+    : null
   let stoppedMs = null
   let unsavedRows = []
   let isSaved = false

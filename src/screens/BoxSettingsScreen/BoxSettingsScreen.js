@@ -2,11 +2,21 @@ import { useRef, useState } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { usePreventRemove } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Portal } from 'react-native-paper'
+import { Portal, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { MAX_LABEL_LENGTH, MAX_WATCHED } from '../../boxes'
-import { ActionButton, AppBar, ConfirmDialog, NameField, Screen, SwitchRow } from '../../components'
-import { useBoxName, useRouteBox } from '../../hooks'
+import {
+  ActionButton,
+  AppBar,
+  ConfirmDialog,
+  Icon,
+  ListRow,
+  NameField,
+  Screen,
+  SwitchRow,
+  TargetScoreDialog,
+} from '../../components'
+import { useBoxName, useRouteBoxId } from '../../hooks'
 import { profileForgotten, selectProfile, selectWatchedIds } from '../../redux'
 import { GUTTER, readableColumn } from '../../theme'
 import ColourPicker from './ColourPicker'
@@ -15,12 +25,13 @@ import useProfileForm from './useProfileForm'
 
 const BoxSettingsScreen = ({ navigation }) => {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const dispatch = useDispatch()
-  const boxId = useRouteBox()
+  const boxId = useRouteBoxId()
   const name = useBoxName(boxId)
   const hasProfile = useSelector((state) => Boolean(selectProfile(state, boxId)))
   const othersWatched = useSelector(selectWatchedIds).filter((id) => id !== boxId).length
-  const { values, errorCode, isDuplicate, isDirty, edit, save } = useProfileForm(boxId)
+  const { values, errorCode, isDuplicate, isDirty, editValues, saveValues } = useProfileForm(boxId)
   const [dialog, setDialog] = useState(null)
   const isDone = useRef(false)
 
@@ -43,12 +54,12 @@ const BoxSettingsScreen = ({ navigation }) => {
             <NameField
               label={t('boxSettings.label')}
               value={values.label}
-              onChangeText={(label) => edit({ label })}
+              onChangeText={(label) => editValues({ label })}
               maxLength={MAX_LABEL_LENGTH}
               errorCode={errorCode}
               warning={isDuplicate ? t('boxSettings.duplicate') : null}
             />
-            <ColourPicker chosen={values.colour} onChoose={(colour) => edit({ colour })} />
+            <ColourPicker chosen={values.colour} onChoose={(colour) => editValues({ colour })} />
           </View>
           <SwitchRow
             title={t('boxSettings.watch')}
@@ -57,14 +68,23 @@ const BoxSettingsScreen = ({ navigation }) => {
               max: MAX_WATCHED,
             })}
             isOn={values.watched}
-            onChange={(watched) => edit({ watched })}
+            onChange={(watched) => editValues({ watched })}
           />
+          <ListRow
+            title={t('watch.target')}
+            description={t(values.targetScore ? 'watch.touches' : 'boxSettings.gridTarget', {
+              number: values.targetScore,
+            })}
+            onPress={() => setDialog('target')}
+          >
+            <Icon name="chevron-right" color={colors.onSurfaceVariant} />
+          </ListRow>
           <View style={styles.group}>
             <ActionButton
               mode="contained"
               label={t('common.save')}
               disabled={Boolean(errorCode)}
-              onPress={() => leaveAfter(save)}
+              onPress={() => leaveAfter(saveValues)}
             />
             {hasProfile && (
               <ActionButton
@@ -78,6 +98,14 @@ const BoxSettingsScreen = ({ navigation }) => {
       </Screen>
 
       <Portal>
+        {dialog === 'target' && (
+          <TargetScoreDialog
+            nullTitle={t('boxSettings.gridTarget')}
+            chosen={values.targetScore}
+            onChoose={(targetScore) => editValues({ targetScore })}
+            onClose={() => setDialog(null)}
+          />
+        )}
         {dialog === 'forget' && (
           <ConfirmDialog
             title={t('boxSettings.forgetQuestion', { name })}

@@ -3,17 +3,17 @@ import { BoxTile, Measured, PresenceFade } from '../../components'
 import { useBoxSummary } from '../../hooks'
 import { normalizeText } from '../../text'
 
-/** The box's live tile, with the label and colour that are being tried. */
+/** The box's live tile, with the label and colour that are being edited. */
 const Preview = ({ boxId, label, colour }) => {
-  const { name, weapon, presence, status, sentence } = useBoxSummary(boxId)
-  const looks = { name: normalizeText(label) || name, colour, weapon, tag: status }
+  const summary = useBoxSummary(boxId)
+  const name = normalizeText(label) || summary.name
 
   return (
-    <View accessible role="img" aria-label={sentence} style={styles.preview}>
+    <View accessible role="img" aria-label={summary.sentence} style={styles.preview}>
       <Measured>
         {(size) => (
-          <PresenceFade boxId={boxId} lostOpacity={1}>
-            <BoxTile boxId={boxId} isLost={presence === 'lost'} {...looks} {...size} />
+          <PresenceFade boxId={boxId}>
+            <BoxTile boxId={boxId} summary={{ ...summary, name }} colour={colour} {...size} />
           </PresenceFade>
         )}
       </Measured>
@@ -22,7 +22,7 @@ const Preview = ({ boxId, label, colour }) => {
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', maxWidth: 420, aspectRatio: 2.15, alignSelf: 'center' },
+  preview: { width: '100%', maxWidth: 360, height: 170, alignSelf: 'center' },
 })
 
 export default Preview

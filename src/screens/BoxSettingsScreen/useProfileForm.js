@@ -4,12 +4,12 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 import { MAX_LABEL_LENGTH, getStripNumber } from '../../boxes'
 import { getBoxName } from '../../i18n'
 import {
-  checkRoomToWatch,
+  checkWatchCapacity,
   saveProfile,
-  selectBoxColour,
   selectColourOnWatch,
   selectIsWatched,
   selectListedIds,
+  selectProfileColour,
   selectProfiles,
 } from '../../redux'
 import { foldText, validateName, normalizeText } from '../../text'
@@ -26,7 +26,8 @@ export default function useProfileForm(boxId) {
   const ownName = getStripNumber(boxId) === null ? '' : getBoxName(t, boxId)
   const saved = {
     label: profiles[boxId]?.stripLabel ?? ownName,
-    colour: useSelector((state) => selectBoxColour(state, boxId)),
+    colour: useSelector((state) => selectProfileColour(state, boxId)),
+    targetScore: profiles[boxId]?.targetScore ?? null,
     watched: useSelector((state) => selectIsWatched(state, boxId)),
   }
   const isNewlyWatched = edits.watched && !saved.watched
@@ -45,16 +46,15 @@ export default function useProfileForm(boxId) {
     isDirty: !shallowEqual(values, saved),
     errorCode: isRelabelled ? validateName(values.label, MAX_LABEL_LENGTH) : null,
 
-    edit(changes) {
-      if (changes.watched && !dispatch(checkRoomToWatch(boxId))) return
+    editValues(changes) {
+      if (changes.watched && !dispatch(checkWatchCapacity(boxId))) return
       setEdits((earlier) => ({ ...earlier, ...changes }))
     },
 
-    save() {
-      const { label, ...rest } = values
-      dispatch(
-        saveProfile(boxId, isRelabelled ? { ...rest, stripLabel: normalizeText(label) } : rest),
-      )
+    saveValues() {
+      const { label, ...changes } = values
+      if (isRelabelled) changes.stripLabel = normalizeText(label)
+      dispatch(saveProfile(boxId, { ...changes, isColourChosen: true }))
     },
   }
 }

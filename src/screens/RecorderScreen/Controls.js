@@ -25,7 +25,7 @@ const Controls = ({ isUpright, zoom, onZoom, ...shutter }) => {
         {boxId && (
           <IconAction
             icon="swap-horizontal"
-            label={t('recorder.swap')}
+            label={t('common.swapSides')}
             color={swapped ? colors.onPrimary : colors.onSurface}
             style={swapped ? styles.swapped : styles.onPicture}
             onPress={() => dispatch(recorderSidesSwapped())}

@@ -42,7 +42,9 @@ const RecorderScreen = ({ navigation, route }) => {
   if (canSave && hasAccess !== false) {
     return (
       <ThemeProvider theme={themes.dark}>
-        <Screen>{hasAccess && <Measured>{(size) => <Studio size={size} />}</Measured>}</Screen>
+        <Screen isDark>
+          {hasAccess && <Measured>{(size) => <Studio size={size} />}</Measured>}
+        </Screen>
       </ThemeProvider>
     )
   }

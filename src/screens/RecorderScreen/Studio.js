@@ -5,17 +5,16 @@ import { Portal } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { getLiveBout } from '../../boxes'
 import { ConfirmDialog, ScoreOverlay } from '../../components'
-import { useLiveBoxes, useServices } from '../../hooks'
-import { selectBox, selectRecorder } from '../../redux'
+import { useBox, useServices } from '../../hooks'
+import { selectRecorder } from '../../redux'
 import Controls, { CONTROLS_THICKNESS } from './Controls'
 import TopBar from './TopBar'
 import useFilming from './useFilming'
 
-const LiveOverlay = ({ pictureWidth }) => {
+const LiveOverlay = ({ pictureSize }) => {
   const { boxId, swapped } = useSelector(selectRecorder)
-  const bout = useSelector((state) => getLiveBout(selectBox(state, boxId)))
-  useLiveBoxes(boxId)
-  return boxId && <ScoreOverlay bout={bout} swapped={swapped} pictureWidth={pictureWidth} />
+  const bout = useBox(boxId, getLiveBout)
+  return boxId && <ScoreOverlay bout={bout} recording={{ swapped }} pictureSize={pictureSize} />
 }
 
 /** The camera's picture, with the live overlay and the controls over it. */
@@ -41,7 +40,7 @@ const Studio = ({ size }) => {
       />
       <TopBar hasCameraFailed={cameraState === 'failed'} />
       <View style={[styles.overlay, !isLandscape && styles.aboveControls]}>
-        <LiveOverlay pictureWidth={size.width} />
+        <LiveOverlay pictureSize={size} />
       </View>
       <Controls
         isUpright={isLandscape}

@@ -65,7 +65,10 @@ const Player = ({ recording, size }) => {
     )
 
   return (
-    <Screen appBar={!isLandscape && <RecordingBar recording={recording}>{menus}</RecordingBar>}>
+    <Screen
+      isDark={isLandscape}
+      appBar={!isLandscape && <RecordingBar recording={recording}>{menus}</RecordingBar>}
+    >
       <View style={isLandscape ? styles.sideBySide : { height: stageHeight }}>
         <Stage review={review} />
         {isLandscape && side}

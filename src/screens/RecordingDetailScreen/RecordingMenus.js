@@ -26,7 +26,7 @@ const RecordingMenus = ({ recording, onRename, onAdjustSync, onDelete }) => {
     { icon: 'pencil-outline', title: t('player.rename'), onPress: onRename },
     boxId && {
       icon: 'swap-horizontal',
-      title: t('recorder.swap'),
+      title: t('common.swapSides'),
       onPress: () => dispatch(editRecording(id, { swapped: !swapped })),
     },
     boxId && {

@@ -6,12 +6,12 @@ import { Measured, ScoreOverlay } from '../../components'
 import { centred, themedStyles } from '../../theme'
 import { usePlayback } from './useReview'
 
-const ReplayOverlay = ({ review, pictureWidth }) => {
+const ReplayOverlay = ({ review, pictureSize }) => {
   const { timeline, recording } = review
   const bout = usePlayback(review, ({ positionMs }) =>
     timeline.boutAt(positionMs - recording.nudgeMs),
   )
-  return <ScoreOverlay bout={bout} swapped={recording.swapped} pictureWidth={pictureWidth} />
+  return <ScoreOverlay bout={bout} recording={recording} pictureSize={pictureSize} />
 }
 
 /** The view is cut to the video's own shape, so that the overlay stays on the picture. */
@@ -36,7 +36,7 @@ const Picture = ({ review, room }) => {
           style={size}
         />
         <View style={styles.overlay}>
-          {review.timeline && <ReplayOverlay review={review} pictureWidth={width} />}
+          {review.timeline && <ReplayOverlay review={review} pictureSize={size} />}
         </View>
       </View>
       {hasFailed && (

@@ -3,26 +3,24 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { FAB, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { EmptyState } from '../../components'
+import { EmptyState, Notice } from '../../components'
 import {
   selectIsHallQuiet,
   selectListedIds,
   selectUnavailableReason,
   selectWatchedIds,
 } from '../../redux'
-import { GUTTER, readableColumn, themedStyles } from '../../theme'
+import { fill, GUTTER, readableColumn, themedStyles } from '../../theme'
 import BoxRow from './BoxRow'
-import useLiveVisibleRows from './useLiveVisibleRows'
 
-const HallNews = () => {
+const EmptyList = () => {
   const { t } = useTranslation()
   const isQuiet = useSelector(selectIsHallQuiet)
   const unavailableReason = useSelector(selectUnavailableReason)
-  const isEmpty = useSelector(selectListedIds).length === 0
 
   if (unavailableReason) return null
-  if (isQuiet) return <EmptyState icon="access-point-off" title={t('scanner.nothingHeard')} />
-  return isEmpty && <EmptyState icon="access-point" title={t('scanner.listening')} />
+  if (isQuiet) return <EmptyState icon="access-point-off" title={t('scanner.noBoxes')} />
+  return <EmptyState icon="access-point" title={t('scanner.listening')} />
 }
 
 function renderRow({ item }) {
@@ -36,22 +34,22 @@ const BoxList = () => {
   const navigation = useNavigation()
   const listedIds = useSelector(selectListedIds)
   const watchedIds = useSelector(selectWatchedIds)
-  const { onScroll, onContentSizeChange } = useLiveVisibleRows(listedIds)
+  const isQuiet = useSelector(selectIsHallQuiet)
 
   return (
-    <View style={styles.room}>
+    <View style={fill}>
+      {isQuiet && listedIds.length > 0 && (
+        <Notice icon="access-point-off" text={t('scanner.noBoxes')} />
+      )}
       <FlatList
         data={listedIds}
         keyExtractor={String}
         renderItem={renderRow}
-        onScroll={onScroll}
-        onContentSizeChange={onContentSizeChange}
-        scrollEventThrottle={16}
         initialNumToRender={12}
-        windowSize={5}
+        // Every mounted row is live, so few are mounted beyond the viewport.
+        windowSize={2}
         contentContainerStyle={styles.list}
-        ListFooterComponent={HallNews}
-        ListFooterComponentStyle={styles.news}
+        ListEmptyComponent={EmptyList}
       />
       <FAB
         icon="view-grid"
@@ -65,9 +63,7 @@ const BoxList = () => {
 }
 
 const useStyles = themedStyles((colors) => ({
-  room: { flex: 1 },
   list: { ...readableColumn, flexGrow: 1, paddingBottom: 88 },
-  news: { flexGrow: 1 },
   watchButton: {
     position: 'absolute',
     right: GUTTER,

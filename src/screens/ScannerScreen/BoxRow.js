@@ -6,18 +6,18 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ColourDot, IconAction, PresenceFade, SignalBars } from '../../components'
 import { useBoxName, useBoxSummary } from '../../hooks'
-import { selectIsWatched, unwatchBox, watchBox } from '../../redux'
+import { selectConfirmedProfile, unwatchBox, watchBox } from '../../redux'
 import { dividedRow, GUTTER, row, themedStyles } from '../../theme'
 import RowScore from './RowScore'
 
-export const MIN_ROW_HEIGHT = 72
+const MIN_ROW_HEIGHT = 72
 
 const WatchToggle = ({ boxId }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
   const name = useBoxName(boxId)
-  const isWatched = useSelector((state) => selectIsWatched(state, boxId))
+  const isWatched = useSelector((state) => selectConfirmedProfile(state, boxId)?.watched)
 
   return (
     <IconAction
@@ -62,7 +62,7 @@ const Summary = ({ boxId }) => {
 const BoxRow = ({ boxId }) => {
   const styles = useStyles()
   return (
-    <View style={styles.ground}>
+    <View style={styles.background}>
       <PresenceFade testID="box-row" boxId={boxId} style={styles.row}>
         <Summary boxId={boxId} />
         <WatchToggle boxId={boxId} />
@@ -72,7 +72,7 @@ const BoxRow = ({ boxId }) => {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: dividedRow(colors),
+  background: dividedRow(colors),
   row,
   button: { flex: 1 },
   summary: {

@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { sharedStripNumber } from '../../boxes'
+import { findSharedStripNumbers } from '../../boxes'
 import { Hint } from '../../components'
-import { selectListedIds, selectWatchedIds } from '../../redux'
+import { selectListedIds, selectSettings, selectWatchedIds } from '../../redux'
 
-/** These sit under the list, where their coming and going moves no row. */
+function getTwinHintId({ stripNumber }) {
+  return `twins ${stripNumber}`
+}
+
+/** These are below the list, so that showing or hiding one moves no row. */
 const ScannerHints = () => {
   const { t } = useTranslation()
   const listedIds = useSelector(selectListedIds)
+  const { dismissedHints } = useSelector(selectSettings)
   const isWatching = useSelector(selectWatchedIds).length > 0
-  const number = sharedStripNumber(listedIds)
+  const twins = findSharedStripNumbers(listedIds).find(
+    (entry) => !dismissedHints.includes(getTwinHintId(entry)),
+  )
 
-  if (number !== null) {
-    return (
-      <Hint id={`twins ${number}`} icon="content-duplicate" text={t('scanner.twins', { number })} />
-    )
+  if (twins) {
+    const text = t('scanner.twins', { boxCount: twins.boxCount, number: twins.stripNumber })
+    return <Hint id={getTwinHintId(twins)} icon="content-duplicate" text={text} />
   }
   return listedIds.length > 0 && !isWatching && <Hint id="watch" text={t('scanner.watchHint')} />
 }

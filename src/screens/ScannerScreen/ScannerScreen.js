@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { AppBar, RadioBanner, Screen } from '../../components'
+import { AppBar, IdentityNotice, RadioBanner, Screen } from '../../components'
 import { selectBluetoothState } from '../../redux'
 import BoxList from './BoxList'
 import PermissionExplanation from './PermissionExplanation'
@@ -22,6 +22,7 @@ const ScannerScreen = ({ navigation }) => {
       ) : (
         <>
           <RadioBanner />
+          <IdentityNotice />
           <BoxList />
           <ScannerHints />
         </>

@@ -6,24 +6,24 @@ import { ListRow } from '../../components'
 import { usePolled, useServices } from '../../hooks'
 import { GUTTER, row, themedStyles, typefaces } from '../../theme'
 
-const SIGNS_OF_LIFE = ['decoded', 'bad', 'foreign']
+const DIAGNOSTIC_COUNTERS = ['decoded', 'bad', 'foreign']
 
 /** The debug counters, and what they mean: hearing nothing is not the same as not decoding. */
 const Reception = () => {
   const { t, i18n } = useTranslation()
   const styles = useStyles()
   const { feed } = useServices()
-  const counters = usePolled(feed.readCounters)
-  const verdict = SIGNS_OF_LIFE.find((name) => counters[name] > 0) ?? 'nothing'
+  const counters = usePolled(feed.getCounters)
+  const diagnosis = DIAGNOSTIC_COUNTERS.find((name) => counters[name] > 0) ?? 'nothing'
 
   return (
     <View style={styles.reception}>
       <ListRow
         icon="access-point"
         title={t('settings.reception')}
-        description={t(`settings.verdict.${verdict}`)}
+        description={t(`settings.diagnosis.${diagnosis}`)}
       />
-      {[...SIGNS_OF_LIFE, 'ignored'].map((name) => (
+      {[...DIAGNOSTIC_COUNTERS, 'ignored'].map((name) => (
         <View key={name} accessible testID={`counter-${name}`} style={styles.counter}>
           <Text variant="bodyMedium" style={styles.name}>
             {t(`settings.counters.${name}`, { max: MAX_LISTED_BOXES })}

@@ -3,21 +3,22 @@ import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { AppDialog, ColourDot, IconAction } from '../../components'
-import { useBoxName } from '../../hooks'
+import { useBoxSummary, useDoubleTapGuard } from '../../hooks'
 import { moveWatchedBox, selectWatchedIds, unwatchBox } from '../../redux'
 import { GUTTER, row } from '../../theme'
 
-const ArrangeRow = ({ boxId, isFirst, isLast }) => {
+const ArrangeRow = ({ boxId, isFirst, isLast, onRemove }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const name = useBoxName(boxId)
+  const { name, weapon } = useBoxSummary(boxId)
 
   return (
     <View style={styles.row}>
       <ColourDot boxId={boxId} />
-      <Text variant="bodyLarge" style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.names}>
+        <Text variant="bodyLarge">{name}</Text>
+        <Text variant="bodySmall">{[boxId, weapon].filter(Boolean).join(' · ')}</Text>
+      </View>
       <IconAction
         icon="arrow-up"
         label={t('watch.moveEarlier', { name })}
@@ -30,11 +31,7 @@ const ArrangeRow = ({ boxId, isFirst, isLast }) => {
         disabled={isLast}
         onPress={() => dispatch(moveWatchedBox(boxId, 1))}
       />
-      <IconAction
-        icon="close"
-        label={t('common.removeNamed', { name })}
-        onPress={() => dispatch(unwatchBox(boxId))}
-      />
+      <IconAction icon="close" label={t('common.removeNamed', { name })} onPress={onRemove} />
     </View>
   )
 }
@@ -42,6 +39,8 @@ const ArrangeRow = ({ boxId, isFirst, isLast }) => {
 /** Does with buttons what dragging does. */
 const ArrangeDialog = ({ onClose }) => {
   const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const runUnlessDoubleTap = useDoubleTapGuard()
   const boxIds = useSelector(selectWatchedIds)
   return (
     <AppDialog title={t('watch.arrange')} closeLabel={t('common.done')} onClose={onClose}>
@@ -51,6 +50,7 @@ const ArrangeDialog = ({ onClose }) => {
           boxId={boxId}
           isFirst={index === 0}
           isLast={index === boxIds.length - 1}
+          onRemove={() => runUnlessDoubleTap(() => dispatch(unwatchBox(boxId)))}
         />
       ))}
     </AppDialog>
@@ -59,7 +59,7 @@ const ArrangeDialog = ({ onClose }) => {
 
 const styles = StyleSheet.create({
   row: { ...row, paddingLeft: GUTTER },
-  name: { flex: 1, marginLeft: 10 },
+  names: { flex: 1, marginLeft: 10 },
 })
 
 export default ArrangeDialog

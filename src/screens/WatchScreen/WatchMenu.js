@@ -2,8 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Portal } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { TARGET_SCORES } from '../../boxes'
-import { ChoiceDialog, ConfirmDialog, OverflowMenu } from '../../components'
+import { ConfirmDialog, OverflowMenu, TargetScoreDialog } from '../../components'
 import { selectSettings, settingsChanged, watchCleared } from '../../redux'
 import ArrangeDialog from './ArrangeDialog'
 
@@ -13,13 +12,12 @@ const WatchMenu = () => {
   const { targetScore } = useSelector(selectSettings)
   const [dialog, setDialog] = useState(null)
   const close = () => setDialog(null)
-  const nameTarget = (number) => (number ? t('watch.touches', { number }) : t('watch.noTarget'))
 
   const items = [
     {
       icon: 'flag-checkered',
       title: t('watch.target'),
-      description: nameTarget(targetScore),
+      description: t(targetScore ? 'watch.touches' : 'watch.noTarget', { number: targetScore }),
       onPress: () => setDialog('target'),
     },
     { icon: 'swap-vertical', title: t('watch.arrange'), onPress: () => setDialog('arrange') },
@@ -31,10 +29,8 @@ const WatchMenu = () => {
       <OverflowMenu items={items} />
       <Portal>
         {dialog === 'target' && (
-          <ChoiceDialog
-            title={t('watch.target')}
-            help={t('watch.targetHelp')}
-            choices={[null, ...TARGET_SCORES].map((value) => ({ value, title: nameTarget(value) }))}
+          <TargetScoreDialog
+            nullTitle={t('watch.noTarget')}
             chosen={targetScore}
             onChoose={(value) => dispatch(settingsChanged({ targetScore: value }))}
             onClose={close}

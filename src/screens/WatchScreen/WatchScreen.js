@@ -1,40 +1,29 @@
-import { StyleSheet } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import {
-  ActionButton,
-  AppBar,
-  EmptyState,
-  Hint,
-  Measured,
-  RadioBanner,
-  Screen,
-} from '../../components'
-import { useKeepAwake, useLiveBoxes } from '../../hooks'
+import { ActionButton, AppBar, EmptyState, RepeaterScreen } from '../../components'
 import { selectWatchedIds } from '../../redux'
-import { TILE_GAP } from './chooseGrid'
-import WatchGrid, { DRAG_HINT } from './WatchGrid'
+import WatchGrid from './WatchGrid'
 import WatchMenu from './WatchMenu'
 
 const WatchScreen = ({ navigation }) => {
   const { t } = useTranslation()
   const boxIds = useSelector(selectWatchedIds)
-  useLiveBoxes(boxIds)
-  useKeepAwake()
+  const hasBoxes = boxIds.length > 0
 
-  const appBar = (
-    <AppBar title={t('watch.title', { number: boxIds.length })} onBack={navigation.goBack}>
-      {boxIds.length > 0 && <WatchMenu />}
+  const renderAppBar = (fullScreenAction) => (
+    <AppBar
+      title={t('watch.title', { number: boxIds.length })}
+      onBack={navigation.goBack}
+      actions={hasBoxes ? [fullScreenAction] : []}
+    >
+      {hasBoxes && <WatchMenu />}
     </AppBar>
   )
 
   return (
-    <Screen appBar={appBar}>
-      <RadioBanner />
-      {boxIds.length > 0 ? (
-        <Measured style={styles.grid}>
-          {(room) => <WatchGrid boxIds={boxIds} room={room} />}
-        </Measured>
+    <RepeaterScreen renderAppBar={renderAppBar}>
+      {hasBoxes ? (
+        <WatchGrid boxIds={boxIds} />
       ) : (
         <EmptyState
           icon="view-grid-plus-outline"
@@ -48,11 +37,8 @@ const WatchScreen = ({ navigation }) => {
           />
         </EmptyState>
       )}
-      {boxIds.length > 1 && <Hint id={DRAG_HINT} text={t('watch.dragHint')} />}
-    </Screen>
+    </RepeaterScreen>
   )
 }
-
-const styles = StyleSheet.create({ grid: { margin: TILE_GAP } })
 
 export default WatchScreen

@@ -1,15 +1,22 @@
-import { tileScoreSize } from '../../components'
+import { getTileScoreFontSize } from '../../components'
 
 export const TILE_GAP = 6
 
-/** The columns and tile size that make the scores largest, with every tile on the screen. */
-export default function chooseGrid(count, room) {
-  const share = (length, parts) => Math.floor((length - TILE_GAP * (parts - 1)) / parts)
-  return Array.from({ length: count }, (_, index) => index + 1)
-    .map((columns) => ({
-      columns,
-      width: share(room.width, columns),
-      height: share(room.height, Math.ceil(count / columns)),
-    }))
-    .reduce((best, grid) => (tileScoreSize(grid) > tileScoreSize(best) ? grid : best))
+export function getTileSize(tileCount, columnCount, gridSize) {
+  const divideLength = (length, count) => Math.floor((length - TILE_GAP * (count - 1)) / count)
+  return {
+    width: divideLength(gridSize.width, columnCount),
+    height: divideLength(gridSize.height, Math.ceil(tileCount / columnCount)),
+  }
+}
+
+/** Returns the column count that makes the scores largest and leaves the fewest cells empty. */
+export function chooseColumnCount(tileCount, gridSize) {
+  function getRating(columnCount) {
+    const filledShare = tileCount / (columnCount * Math.ceil(tileCount / columnCount))
+    return getTileScoreFontSize(getTileSize(tileCount, columnCount, gridSize)) * filledShare
+  }
+  return Array.from({ length: tileCount }, (_, index) => index + 1).reduce((best, candidate) =>
+    getRating(candidate) > getRating(best) ? candidate : best,
+  )
 }

@@ -1,0 +1,150 @@
+// Decides when a strip number's sources are matched, and applies the result.
+import { MINUTE, SECOND } from '../../time'
+import { FADING_AFTER_MS } from '../presence'
+import { matchAddresses } from './addressMatching'
+import { hasGoneQuiet, haveOverlapped } from './source'
+import {
+  addBox,
+  assignSource,
+  commitAssignments,
+  getEstablishedBoxes,
+  isProvisional,
+  isTransient,
+  markConfirmed,
+  removeBox,
+  retractSource,
+} from './stripGroup'
+
+const PROVISIONAL_MS = 15 * SECOND
+const ESTABLISHED_AFTER_MS = MINUTE
+
+function isQuiet(group, oldSource, newSource) {
+  return hasGoneQuiet(oldSource, newSource, group.boxes.length > 1)
+}
+
+/** True once each box is known to be either live beside `source` or quiet. */
+function isReady(group, source) {
+  return group.boxes.every(
+    (box) => haveOverlapped(box.source, source) || isQuiet(group, box.source, source),
+  )
+}
+
+/** Returns the strip number's one established box, or null if it has twins. */
+function findOnlyBox(group) {
+  const boxes = getEstablishedBoxes(group)
+  return boxes.length === 1 ? boxes[0] : null
+}
+
+function canMatch(box, source) {
+  const { group, anchor } = box
+  if (source === box.source) return isProvisional(box)
+  if (!isQuiet(group, anchor, source)) return false
+  const isRecorded = group.host.isRecorded(box.id)
+  if (isRecorded && anchor.reading && anchor.reading.weapon !== source.firstAdvert.reading.weapon)
+    return false
+  const acceptsSpare = !isRecorded && box === findOnlyBox(group)
+  const wasLiveBesideBox =
+    source.box && isTransient(source.box) && source.box.transientSinceMs <= anchor.timestampMs
+  return acceptsSpare || !(wasLiveBesideBox || haveOverlapped(anchor, source))
+}
+
+/** An address that advertises again never rotated, so whatever replaced it is another box. */
+function restoreReturningSource(source) {
+  const { box } = source.replacedSource
+  const displacedSource = box.source
+  retractSource(box, source.replacedSource)
+  if (source.replacedSource === box.confirmedSource) markConfirmed(box)
+  if (displacedSource.firstAdvert && !displacedSource.box)
+    box.group.pendingSources.add(displacedSource)
+  source.replacedSource = null
+  box.anchor = source
+  assignSource(box, source)
+}
+
+function applyMatches(group, openBoxes, matches) {
+  const findMatch = (box) => matches.find((match) => match.box === box)
+  const hasGuess = matches.some(({ isCertain }) => !isCertain)
+  const previousBoxes = new Map(matches.map(({ source }) => [source, source.box]))
+
+  for (const box of openBoxes) {
+    const match = findMatch(box)
+    box.isUnconfirmed = box.isAnchorUnconfirmed || (match ? !match.isCertain : hasGuess)
+    if (isProvisional(box) && box.source !== match?.source) retractSource(box, box.anchor)
+  }
+  for (const { source, box } of matches) {
+    const previousBox = previousBoxes.get(source)
+    if (box && box.source !== source) {
+      if (previousBox && isTransient(previousBox) && !findMatch(previousBox))
+        removeBox(previousBox, box.id)
+      assignSource(box, source)
+    } else if (!source.box) {
+      const transientSinceMs = group.boxes.length > 0 ? source.timestampMs : null
+      assignSource(addBox(group, source, { transientSinceMs }), source)
+    }
+  }
+}
+
+function matchSources(group, sources, timestampMs) {
+  const openBoxes = group.boxes.filter((box) => sources.some((source) => canMatch(box, source)))
+  const describeOptions = (source) => [
+    source.address,
+    ...openBoxes.filter((box) => canMatch(box, source)).map(({ id }) => id),
+  ]
+  const matchKey = sources.map(describeOptions).sort().join(';')
+  if (matchKey === group.matchKey && sources.every(({ box }) => box)) return
+
+  group.matchKey = matchKey
+  const onlyBox = findOnlyBox(group)
+  const isRecordedAmongOthers = onlyBox && group.host.isRecorded(onlyBox.id) && openBoxes.length > 1
+  const requiredBox = isRecordedAmongOthers ? null : onlyBox
+  applyMatches(group, openBoxes, matchAddresses(sources, openBoxes, canMatch, requiredBox))
+  group.commitDeadlineMs = timestampMs + PROVISIONAL_MS
+
+  // A question needs an alternative, and a profile that the answer would affect.
+  const isProfileInDoubt = group.boxes.some(
+    (box) => box.isUnconfirmed && group.host.hasProfile(box.id),
+  )
+  if (group.boxes.length === 1 || !isProfileInDoubt) group.boxes.forEach(markConfirmed)
+  group.host.onIdentityChange()
+}
+
+function establishLastingTwins(group) {
+  for (const box of group.boxes.filter(isTransient)) {
+    const hasLasted = ({ source }) =>
+      source.timestampMs - box.transientSinceMs >= ESTABLISHED_AFTER_MS
+    if (hasLasted(box) && getEstablishedBoxes(group).some(hasLasted)) {
+      box.transientSinceMs = null
+      group.host.onIdentityChange()
+    }
+  }
+}
+
+function isCommitDue(group, newSources, timestampMs) {
+  const provisionalBoxes = group.boxes.filter(isProvisional)
+  const hasRotatedAgain = (box) => newSources.some((source) => isQuiet(group, box.source, source))
+  if (provisionalBoxes.some(hasRotatedAgain)) return true
+  // A recorded box stays provisional, so that its true successor can still replace a wrong one.
+  const isRecorded = provisionalBoxes.some((box) => group.host.isRecorded(box.id))
+  return group.commitDeadlineMs !== null && timestampMs >= group.commitDeadlineMs && !isRecorded
+}
+
+export function updateAssignments(group, timestampMs) {
+  if (group.pendingSources.size === 0 && group.commitDeadlineMs === null && group.boxes.length < 2)
+    return
+  const isLive = (source) => timestampMs - source.timestampMs < FADING_AFTER_MS
+  const findReadySources = () =>
+    [...group.pendingSources].filter((source) => isLive(source) && isReady(group, source))
+
+  for (const source of findReadySources()) {
+    if (group.boxes.includes(source.replacedSource?.box)) restoreReturningSource(source)
+  }
+  establishLastingTwins(group)
+
+  const transientSources = group.boxes.filter(isTransient).map(({ source }) => source)
+  const newSources = [...findReadySources(), ...transientSources.filter(isLive)]
+  if (isCommitDue(group, newSources, timestampMs)) commitAssignments(group)
+
+  const provisionalSources = group.boxes.filter(isProvisional).map(({ source }) => source)
+  const sources = [...new Set([...provisionalSources, ...newSources])]
+  if (sources.length > 0) matchSources(group, sources, timestampMs)
+}

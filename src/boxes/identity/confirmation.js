@@ -1,0 +1,50 @@
+// Applies the user's answer to "Which bout is this box?".
+import { FADING_AFTER_MS } from '../presence'
+import {
+  addBox,
+  assignSource,
+  commitAssignments,
+  detachSource,
+  establishTwins,
+  markConfirmed,
+  removeBox,
+  retractSource,
+} from './stripGroup'
+
+function replaceSource(box, source) {
+  retractSource(box, detachSource(box.confirmedSource))
+  if (source) assignSource(box, source)
+}
+
+function addUnconfirmedBox(group, source) {
+  const box = addBox(group, source)
+  box.isUnconfirmed = true
+  assignSource(box, source)
+}
+
+/** `shownAs` is the box that shows the true bout of `box` now, or null if none does. */
+export function confirmBox(box, shownAs, timestampMs) {
+  const { group } = box
+  const getLiveSource = ({ source }) =>
+    source.address && timestampMs - source.timestampMs < FADING_AFTER_MS ? source : null
+
+  if (shownAs !== box) {
+    const wrongSource = getLiveSource(box)
+    replaceSource(box, shownAs?.source)
+    if (shownAs && !wrongSource && !group.host.hasProfile(shownAs.id)) removeBox(shownAs, box.id)
+    else if (shownAs) replaceSource(shownAs, wrongSource)
+    else if (wrongSource) addUnconfirmedBox(group, wrongSource)
+  }
+  markConfirmed(box)
+
+  const remainingBoxes = group.boxes.filter(({ isUnconfirmed }) => isUnconfirmed)
+  const isChoiceLeft =
+    remainingBoxes.length > 1 &&
+    remainingBoxes.some(getLiveSource) &&
+    remainingBoxes.some(({ id }) => group.host.hasProfile(id))
+  if (!isChoiceLeft) remainingBoxes.forEach(markConfirmed)
+
+  establishTwins(group)
+  commitAssignments(group)
+  group.host.onIdentityChange()
+}
