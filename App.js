@@ -29,6 +29,8 @@ const Stack = createStackNavigator()
 
 // A swipe from the edge would fight with scrubbing, and with a hand that holds the camera.
 const NO_SWIPE_BACK = { gestureEnabled: false }
+// With no transition, a replaced player is released before the camera needs the iOS microphone.
+const RECORDER_OPTIONS = { ...NO_SWIPE_BACK, animation: 'none' }
 
 function renderScreenLayout({ children }) {
   return <ScreenHost>{children}</ScreenHost>
@@ -48,7 +50,7 @@ const Screens = ({ containerProps, screenOptions }) => {
         <Stack.Screen name="SingleBox" component={SingleBoxScreen} />
         <Stack.Screen name="Watch" component={WatchScreen} />
         <Stack.Screen name="BoxSettings" component={BoxSettingsScreen} />
-        <Stack.Screen name="Recorder" component={RecorderScreen} options={NO_SWIPE_BACK} />
+        <Stack.Screen name="Recorder" component={RecorderScreen} options={RECORDER_OPTIONS} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Recording" component={RecordingDetailScreen} options={NO_SWIPE_BACK} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -19,6 +19,7 @@ const FOUNDATIONS = [
   'clock.js',
   'errors.js',
   'logger.js',
+  'stateMachine.js',
   'time.js',
   'text.js',
   'emitter.js',
@@ -32,10 +33,13 @@ const zones = [
     from: inSource(LAYERS.slice(0, index + 1)),
   })),
   { target: inSource(FOUNDATIONS), from: inSource(LAYERS) },
-  { target: './src/device', from: inSource(['screens', 'components', 'hooks', 'redux']) },
+  {
+    target: inSource(['device', 'exportPage']),
+    from: inSource(['screens', 'components', 'hooks', 'redux']),
+  },
   {
     target: ['./App.js', ...inSource([...LAYERS, ...FOUNDATIONS])],
-    from: './src/device',
+    from: inSource(['device', 'exportPage']),
     message: 'Only an entry imports the device adapters.',
   },
   { target: ['./src', './App.js', './index.js'], from: ['./dev', './test', './e2e', './bench'] },
@@ -76,13 +80,17 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', colourLiteral, discardedError],
     },
   },
+  { files: ['src/exportPage/**'], rules: { 'no-restricted-globals': ['error', 'fetch'] } },
   { files: ['src/logger.js'], rules: { 'no-console': 'off' } },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['src/boxes/**', 'src/recordings/**', 'src/scoreboard/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [ownBarrel, framework] }] },
   },
-  { files: ['test/**', 'bench/simulations.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**', 'bench/{bluetooth,simulations}.js'],
+    languageOptions: { globals: globals.jest },
+  },
   {
     files: ['**/*.config.js', '{test,e2e,bench,scripts,plugins}/**'],
     languageOptions: { globals: globals.node },

@@ -7,13 +7,18 @@ const SHIPPED_AS_MODULES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  '@shopify/flash-list',
   'yoga-layout',
 ]
 
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
-  setupFiles: ['<rootDir>/test/support/hermes.js', 'react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    '<rootDir>/test/support/hermes.js',
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_AS_MODULES.join('|')})`],
   testTimeout: 60_000,

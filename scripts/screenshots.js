@@ -60,7 +60,7 @@ async function scoreTouch(app, side) {
 async function captureRecordingScreens(app) {
   await app.page.setViewportSize(PHONE_LANDSCAPE)
   await app.openRecorder('Strip 8')
-  await app.film(async () => {
+  await app.recordBout(async () => {
     for (const side of ['left', 'right', 'left']) await scoreTouch(app, side)
     await saveScreenshot(app, 'recorder')
   })

@@ -20,6 +20,11 @@ export function formatTimer(ms) {
   return `${padTwoDigits(ms / SECOND)}.${Math.floor((ms % SECOND) / 100)}`
 }
 
+export function formatTimeOfDay(iso) {
+  const date = new Date(iso)
+  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`
+}
+
 /** "Today 14:05", "3 Jan 18:30" or, in another year, "3 Jan 2026 18:30". */
 export function formatMoment(iso, { locale, today }) {
   const moment = DateTime.fromISO(iso, { locale })

@@ -11,13 +11,15 @@ export function createDisk() {
   return {
     mounted: entries(store).then((stored) => stored.forEach((entry) => files.set(...entry))),
     read: (path) => files.get(path),
-    pathsIn: (folder) => [...files.keys()].filter((path) => path.startsWith(folder)),
+    listPaths: (directory) => [...files.keys()].filter((path) => path.startsWith(directory)),
 
     getUrl(path) {
       if (files.has(path) && !urls.has(path))
         urls.set(path, URL.createObjectURL(files.get(path).blob))
       return urls.get(path)
     },
+
+    getBlob: (url) => files.get([...urls].find(([, otherUrl]) => otherUrl === url)[0]).blob,
 
     write(path, blob, modifiedAt = Date.now()) {
       files.set(path, { blob, modifiedAt })
@@ -40,13 +42,16 @@ export function createFiles(disk) {
   return {
     getUri: (name) => disk.getUrl(RECORDINGS + name),
     exists: (name) => Boolean(disk.read(RECORDINGS + name)),
+    getSize: (name) => disk.read(RECORDINGS + name)?.blob.size ?? 0,
     getModifiedAt: (name) => disk.read(RECORDINGS + name).modifiedAt,
-    list: () => disk.pathsIn(RECORDINGS).map((path) => path.slice(RECORDINGS.length)),
+    list: () => disk.listPaths(RECORDINGS).map((path) => path.slice(RECORDINGS.length)),
     getUsedBytes: () =>
-      disk.pathsIn(RECORDINGS).reduce((sum, path) => sum + disk.read(path).blob.size, 0),
+      disk.listPaths(RECORDINGS).reduce((sum, path) => sum + disk.read(path).blob.size, 0),
     getFreeBytes: async () => FREE_BYTES,
     listCameraFiles: () =>
-      disk.pathsIn(CAMERA_CACHE).map((uri) => ({ uri, modifiedAt: disk.read(uri).modifiedAt })),
+      disk
+        .listPaths(CAMERA_CACHE)
+        .map((uri) => ({ uri, name: uri, modifiedAt: disk.read(uri).modifiedAt })),
     remove: (name) => disk.remove(RECORDINGS + name),
 
     async moveFromCache(uri, name) {

@@ -7,7 +7,7 @@ export function createScreen() {
   window.addEventListener('pointerdown', () => (busyAt = performance.now()), true)
 
   const screen = {
-    isOrientationLocked: false,
+    orientationMode: 'system',
     isOn: () => tags.size > 0 || performance.now() - busyAt < SYSTEM_TIMEOUT_MS,
 
     keepAwake(tag) {
@@ -15,9 +15,8 @@ export function createScreen() {
       return () => void tags.delete(tag)
     },
 
-    lockOrientation() {
-      screen.isOrientationLocked = true
-      return () => void (screen.isOrientationLocked = false)
+    setOrientationMode(mode) {
+      screen.orientationMode = mode
     },
   }
   return screen

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
 import { lifeCycle } from '../../src/device/lifeCycle'
-import { createAppCore, selectRecorder } from '../../src/redux'
+import { PlayerView } from '../../src/device/player'
+import { createAppCore } from '../../src/redux'
 import { createHall } from '../hall/hall'
 import { TOURNAMENT } from '../hall/tournament'
 import { attachHall } from '../hall/attachHall'
 import { createCamera } from './camera'
+import { createExporter } from './exporter'
 import { createDisk, createFiles } from './files'
 import { addSampleRecordings } from './sampleRecordings'
 import { createScreen } from './screen'
@@ -28,9 +30,11 @@ export function setUpApp() {
 
   const disk = createDisk()
   const screen = createScreen()
-  const filmedAddress = () =>
-    core.services.feed.getLastConfirmedAdvert(selectRecorder(core.store.getState()).boxId ?? '')
-      ?.address
+  function getRecordedAddress() {
+    const { feed, recorder } = core.services
+    const { boxId } = recorder.getState()
+    return boxId && feed.getLastConfirmedAdvert(boxId)?.address
+  }
 
   const core = createAppCore(
     attachHall(hall, {
@@ -41,9 +45,11 @@ export function setUpApp() {
         open: () => disk.mounted.then(() => openDatabaseAsync(DATABASE_NAME)),
         quarantine: () => deleteDatabaseAsync(DATABASE_NAME),
       },
-      camera: createCamera({ hall, disk, filmedAddress }),
+      camera: createCamera({ hall, disk, getRecordedAddress }),
       files: createFiles(disk),
       videos: createVideos(disk),
+      exporter: createExporter(disk),
+      PlayerView,
       sharing,
       screen,
     }),

@@ -46,6 +46,7 @@ export function createBoxViews({ publisher, subscriptions, isWatched, getTargetS
   return {
     updateView,
     removeBox,
+    getLastAdvertMs: (boxId) => trackers.get(boxId)?.lastAdvertMs ?? -Infinity,
 
     /** Returns false if the advert was ignored because the list is full. */
     addAdvert(boxId, advert, averageRssi) {

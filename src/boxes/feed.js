@@ -49,15 +49,15 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
   }
 
   function handleSourceAssigned({ source }) {
+    subscriptions.assignAddress(source.address, source.box.id)
     const adverts = source.bufferedAdverts.splice(0)
     if (adverts.length === 0 && source.firstAdvert) adverts.push(source)
     adverts.forEach((advert) => deliverAdvert(source, advert))
     hasIdentityChanged = true
   }
 
-  function handleRetraction(boxId, trueSource) {
-    for (const { onRetraction } of subscriptions.listSubscribers(boxId))
-      onRetraction?.(trueSource.timestampMs)
+  function handleRetraction(boxId, trueSource, wrongSource) {
+    subscriptions.retractAdverts(boxId, trueSource.timestampMs, wrongSource.address)
     views.resetBox(boxId, trueSource.firstAdvert && trueSource, getTimestampMs())
   }
 
@@ -146,7 +146,7 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
      * @param {import('./subscriptions').BoxSubscriber} [subscriber]
      */
     subscribe(boxId, subscriber) {
-      const unsubscribe = subscriptions.subscribe(boxId, subscriber)
+      const unsubscribe = subscriptions.subscribe(boxId, subscriber, views.getLastAdvertMs(boxId))
       views.updateView(boxId, getTimestampMs(), Boolean(subscriber?.onReading))
       publisher.flushChanges()
       return unsubscribe

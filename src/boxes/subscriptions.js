@@ -10,6 +10,11 @@
 
 const NO_SUBSCRIPTIONS = []
 
+/** Returns the key under which subscriptions wait until `address` has a box again. */
+function getAddressKey(address) {
+  return `address ${address}`
+}
+
 /** Holds the subscribers by box ID, and is the one place where they follow an ID change. */
 export function createSubscriptions() {
   const subscriptionsByBoxId = new Map()
@@ -31,26 +36,43 @@ export function createSubscriptions() {
     else subscriptionsByBoxId.delete(subscription.boxId)
   }
 
+  function moveSubscription(subscription, boxId) {
+    removeSubscription(subscription)
+    subscription.boxId = boxId
+    addSubscription(subscription)
+  }
+
+  function changeBoxId(previousId, nextId) {
+    for (const subscription of listSubscribers(previousId)) {
+      moveSubscription(subscription, nextId)
+      subscription.onIdChange?.(nextId)
+    }
+  }
+
   return {
     listSubscribers,
     listBoxIds: () => subscriptionsByBoxId.keys(),
     isSubscribed: (boxId) => subscriptionsByBoxId.has(boxId),
     isRecorded: (boxId) => listSubscribers(boxId).some(({ onReading }) => onReading),
 
-    /** Returns the unsubscribe function. */
-    subscribe(boxId, subscriber) {
-      const subscription = { ...subscriber, boxId }
+    /** `lastAdvertMs` is the time of the advert that the subscriber starts from. */
+    subscribe(boxId, subscriber, lastAdvertMs) {
+      const subscription = { ...subscriber, boxId, firstAdvertMs: lastAdvertMs }
       addSubscription(subscription)
       return () => removeSubscription(subscription)
     },
 
-    changeBoxId(previousId, nextId) {
-      for (const subscription of listSubscribers(previousId)) {
-        removeSubscription(subscription)
-        subscription.boxId = nextId
-        addSubscription(subscription)
-        subscription.onIdChange?.(nextId)
+    changeBoxId,
+
+    /** A recording that started on the wrong address is of that bout, so it stays with the address. */
+    retractAdverts(boxId, sinceMs, wrongAddress) {
+      for (const subscription of listSubscribers(boxId).filter(({ onReading }) => onReading)) {
+        if (subscription.firstAdvertMs > sinceMs)
+          moveSubscription(subscription, getAddressKey(wrongAddress))
+        else subscription.onRetraction(sinceMs)
       }
     },
+
+    assignAddress: (address, boxId) => changeBoxId(getAddressKey(address), boxId),
   }
 }

@@ -3,7 +3,24 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
 import { createErrorLogger } from '../logger'
 
-// Looked up anew each time, and never stored: iOS moves the documents folder on an update.
+/**
+ * The files in the recordings directory, by name.
+ *
+ * @typedef {object} Files
+ * @property {() => string[]} list
+ * @property {(name: string) => string} getUri
+ * @property {(name: string) => boolean} exists
+ * @property {(name: string) => number} getSize In bytes, or 0 for a missing file.
+ * @property {(name: string) => number} getModifiedAt In ms since the Unix epoch.
+ * @property {() => number} getUsedBytes
+ * @property {() => Promise<?number>} getFreeBytes Null if the system does not report it.
+ * @property {() => { uri: string, name: string, modifiedAt: number }[]} listCameraFiles
+ *   The camera's files that are still in the cache.
+ * @property {(uri: string, name: string) => Promise<void>} moveFromCache
+ * @property {(name: string) => Promise<void>} remove
+ */
+
+// Resolved on each use and never stored, because iOS moves the documents directory on an update.
 const getDirectory = () => new Directory(Paths.document, 'recordings')
 const getFile = (name) => new File(getDirectory(), name)
 
@@ -11,7 +28,6 @@ function listFiles(directory) {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : []
 }
 
-/** Resolves to the free disk space in bytes, or to null if the system does not report it. */
 async function getFreeBytes() {
   // On iOS, `availableDiskSpace` excludes purgeable space, which can be gigabytes.
   if (Platform.OS === 'ios')
@@ -19,19 +35,20 @@ async function getFreeBytes() {
   return Paths.availableDiskSpace
 }
 
-/** The recordings' files, by name. */
+/** @type {Files} */
 export const files = {
   getUri: (name) => getFile(name).uri,
   exists: (name) => getFile(name).exists,
+  getSize: (name) => getFile(name).size,
   getModifiedAt: (name) => getFile(name).lastModified,
   list: () => listFiles(getDirectory()).map((file) => file.name),
   getUsedBytes: () => (getDirectory().exists ? (getDirectory().size ?? 0) : 0),
   getFreeBytes,
 
-  /** What expo-camera has written and nobody has moved yet. */
   listCameraFiles: () =>
-    listFiles(new Directory(Paths.cache, 'Camera')).map(({ uri, lastModified }) => ({
+    listFiles(new Directory(Paths.cache, 'Camera')).map(({ uri, name, lastModified }) => ({
       uri,
+      name,
       modifiedAt: lastModified,
     })),
 

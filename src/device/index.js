@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { randomUUID } from 'expo-crypto'
 import { createBleScanner } from './bluetooth/bleScanner'
 import { camera } from './camera'
+import { exporter } from './exporter'
 import { files } from './files'
 import { lifeCycle } from './lifeCycle'
-import { screen } from './screen'
-import { sharing } from './sharing'
+import { PlayerView } from './player'
+import { createScreen } from './screen'
+import { createSharing } from './sharing'
 import { sqlite } from './sqlite'
 import { videos } from './videos'
 
@@ -15,8 +17,10 @@ import { videos } from './videos'
  * @typedef {object} Device
  * @property {import('../boxes/BoxScanner').BoxScanner} scanner
  * @property {import('./camera').Camera} camera
+ * @property {import('./exporter').Exporter} exporter
  * @property {import('./files').Files} files
  * @property {import('./lifeCycle').LifeCycle} lifeCycle
+ * @property {typeof PlayerView} PlayerView
  * @property {import('./screen').Screen} screen
  * @property {import('./sharing').Sharing} sharing
  * @property {import('./sqlite').Sqlite} sqlite
@@ -30,10 +34,12 @@ export function createDevice() {
   return {
     scanner: createBleScanner(),
     camera,
+    exporter,
     files,
     lifeCycle,
-    screen,
-    sharing,
+    PlayerView,
+    screen: createScreen(),
+    sharing: createSharing(),
     sqlite,
     videos,
     keyValueStorage: AsyncStorage,

@@ -4,6 +4,13 @@ import { getThumbnailAsync } from 'expo-video-thumbnails'
 import { SECOND } from '../time'
 import { createErrorLogger } from '../logger'
 
+/**
+ * @typedef {object} Videos
+ * @property {(uri: string) => Promise<number>} readDuration In ms, or 0 if it cannot be played.
+ * @property {(uri: string, timeMs: number) => Promise<object>} createThumbnail Resolves to the
+ *   `{ uri, width, height }` of a JPEG in the cache.
+ */
+
 const LOAD_TIMEOUT_MS = 10 * SECOND
 const RETRY_DELAY_MS = 500
 
@@ -19,9 +26,9 @@ async function loadDuration(uri) {
         player.addListener('sourceLoad', ({ duration }) => {
           if (duration > 0) resolve(Math.round(duration * SECOND))
         }),
-        player.addListener('statusChange', ({ status }) => {
+        player.addListener('statusChange', ({ status, error }) => {
           if (status === 'readyToPlay') resolve(Math.round(player.duration * SECOND))
-          if (status === 'error') resolve(0)
+          if (status === 'error') reject(error)
         }),
       ]
     })
@@ -39,16 +46,17 @@ async function waitBeforeRetry() {
   } while (AppState.currentState === 'background')
 }
 
+/** @type {Videos} */
 export const videos = {
-  /** Resolves to a file's length in ms, or 0 if it cannot be played. Rejects if it cannot tell. */
   async readDuration(uri) {
-    const durationMs = await loadDuration(uri).catch(createErrorLogger(`Loading ${uri}`, 0))
+    const tryLoading = () => loadDuration(uri).catch(createErrorLogger(`Loading ${uri}`, 0))
+    const durationMs = await tryLoading()
     if (durationMs) return durationMs
     // iOS can fail to load a valid file in the background or just after a phone call.
     await waitBeforeRetry()
-    return loadDuration(uri)
+    return tryLoading()
   },
 
-  /** Resolves to `{ uri, width, height }` of a JPEG in the cache. */
-  createThumbnail: (uri, atMs) => getThumbnailAsync(uri, { time: Math.round(atMs), quality: 0.5 }),
+  createThumbnail: (uri, timeMs) =>
+    getThumbnailAsync(uri, { time: Math.round(timeMs), quality: 0.5 }),
 }

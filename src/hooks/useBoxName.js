@@ -7,5 +7,8 @@ import { selectConfirmedProfile } from '../redux'
 export default function useBoxName(boxId) {
   const { t } = useTranslation()
   const stripLabel = useSelector((state) => selectConfirmedProfile(state, boxId)?.stripLabel)
-  return useMemo(() => getBoxName(t, boxId, stripLabel), [t, boxId, stripLabel])
+  return useMemo(
+    () => (boxId ? getBoxName(t, boxId, stripLabel) : t('recorder.noBox')),
+    [t, boxId, stripLabel],
+  )
 }

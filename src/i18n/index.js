@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next'
 import english from './english'
 import french from './french'
 
+export * from './cuePhrases'
 export * from './phrases'
 
 /** Each language under its own name, so that it can be found from any other. */
@@ -19,10 +20,10 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 })
 
-/** The language for a setting, where 'system' means the first of the device's that we speak. */
+/** The language for a setting, where 'system' means the first of the device's that is supported. */
 export function resolveLanguage(setting, deviceLocales) {
-  const wanted = [setting, ...deviceLocales.map(({ languageCode }) => languageCode)]
-  return wanted.find((code) => code in LANGUAGE_NAMES) ?? 'en'
+  const preferredCodes = [setting, ...deviceLocales.map(({ languageCode }) => languageCode)]
+  return preferredCodes.find((code) => code in LANGUAGE_NAMES) ?? 'en'
 }
 
 export default i18n

@@ -1,4 +1,6 @@
-import { formatScore, getDisplaySide, getStripNumber, getTwinNumber } from '../boxes'
+import { DateTime } from 'luxon'
+import { formatScore, getGroupName, getStripNumber, getTwinNumber } from '../boxes'
+import { MEGABYTE } from '../recordings'
 import { formatMoment, formatTimer, MINUTE, SECOND } from '../time'
 
 /** Returns `stripLabel`, else "Strip 4" ("Strip 4 #2" for a twin), else "Unlabelled". */
@@ -25,13 +27,36 @@ export function describeMoment(t, iso) {
   return formatMoment(iso, { locale: t('common.locale'), today: t('common.today') })
 }
 
-/** "Left on target · Right off target", by the sides of the picture. */
-export function describeStop(t, { touches }, swapped) {
-  const [first, second] = touches
-  if (first.kind === second?.kind) return t(`touch.both.${first.kind}`)
-  return touches
-    .map(({ side, kind }) => `touch.${getDisplaySide(side, swapped)}.${kind}`)
-    .sort()
-    .map((key) => t(key))
-    .join(' · ')
+/** Returns "Today", "Saturday 12 December" or, in another year, "Saturday 12 December 2026". */
+export function describeDay(t, iso) {
+  const day = DateTime.fromISO(iso, { locale: t('common.locale') })
+  const today = DateTime.now()
+  if (day.toISODate() === today.toISODate()) return t('common.today')
+  return day.toFormat(day.year === today.year ? 'cccc d LLLL' : 'cccc d LLLL yyyy')
+}
+
+export function describeBytes(t, byteCount) {
+  const megabytes = byteCount / MEGABYTE
+  if (megabytes >= 1000) return t('common.gigabytes', { value: megabytes / 1000 })
+  return t('common.megabytes', { value: megabytes < 10 ? megabytes : Math.round(megabytes) })
+}
+
+/** Returns the name of a recording's strip, or null if it has no box. */
+export function getRecordingStripName(t, { boxId, stripLabel }) {
+  return boxId && getBoxName(t, getGroupName(boxId), stripLabel)
+}
+
+/** Returns "Maya v Chen" in the picture's order, one name, or an empty string. */
+export function describeFencers(t, { leftName, rightName, swapped }) {
+  const [left, right] = swapped ? [rightName, leftName] : [leftName, rightName]
+  return left && right ? `${left} ${t('library.versus')} ${right}` : (left ?? right ?? '')
+}
+
+export function getRecordingTitle(t, recording) {
+  return (
+    recording.title ||
+    describeFencers(t, recording) ||
+    getRecordingStripName(t, recording) ||
+    t(recording.isOrphan ? 'library.recoveredTitle' : 'library.untitled')
+  )
 }

@@ -1,19 +1,22 @@
 export const MEGABYTE = 1_000_000
 export const VIDEO_BITS_PER_SECOND = 8_000_000
-export const BYTES_NEEDED_TO_START = 200 * MEGABYTE
+export const MIN_BYTES_TO_START = 200 * MEGABYTE
 
-// Room left for the camera to close its file and for the timeline to be written.
-const RESERVE_BYTES = 50 * MEGABYTE
-const BYTES_PER_MINUTE = (VIDEO_BITS_PER_SECOND / 8) * 60
-const FEW_MINUTES = 30
+// Kept free so that the camera can close its file and the timeline can be written.
+const RESERVED_BYTES = 50 * MEGABYTE
+const AUDIO_BITS_PER_SECOND = 256_000
+const BYTES_PER_MINUTE = ((VIDEO_BITS_PER_SECOND + AUDIO_BITS_PER_SECOND) / 8) * 60
 
-/** What the free space allows. `minutesLeft` is null unless they are few. iOS may not tell. */
-export function judgeFreeSpace(freeBytes) {
-  const bytes = freeBytes ?? Infinity
-  const minutes = Math.max(Math.floor((bytes - RESERVE_BYTES) / BYTES_PER_MINUTE), 0)
-  return {
-    canStart: bytes >= BYTES_NEEDED_TO_START,
-    canGoOn: bytes >= RESERVE_BYTES,
-    minutesLeft: minutes <= FEW_MINUTES ? minutes : null,
-  }
+/** Returns the bytes that the app may fill. `freeBytes` is null when iOS does not report it. */
+export function getUsableBytes(freeBytes) {
+  return (freeBytes ?? Infinity) - RESERVED_BYTES
+}
+
+export function hasSpaceToStart(freeBytes) {
+  return (freeBytes ?? Infinity) >= MIN_BYTES_TO_START
+}
+
+/** Returns the whole minutes of recording until it stops by itself. */
+export function getMinutesLeft(freeBytes) {
+  return Math.max(Math.floor(getUsableBytes(freeBytes) / BYTES_PER_MINUTE), 0)
 }

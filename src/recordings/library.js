@@ -1,60 +1,60 @@
 import { isCorruptDatabaseError } from '../errors'
 import { createErrorLogger, logError } from '../logger'
-import { recover } from './recovery'
-import { erase } from './saving'
-import { readRecording, readRecordings, updateRecording } from './storage/recordingRows'
+import { collectDrafts } from './recovery'
+import { readRecordings, updateRecording } from './storage/recordingRows'
 import { deleteTag, linkTag, readTags, unlinkTag } from './storage/tagRows'
-import { readRows } from './storage/timelineRows'
-import { openTimeline } from './timeline/timeline'
-
-export const MAX_TITLE_LENGTH = 80
+import { readKeyRows, readRows } from './storage/timelineRows'
+import { eraseRecordings } from './videoFiles'
 
 /** The stored recordings: their rows in the database and their files. Call `open` first, once. */
-export function createLibrary({ database, files, videos, createId }) {
+export function createLibrary({ database, files, createId }) {
   const { transact } = database
 
-  function retag(id, change) {
-    return transact(async (db) => {
-      await change(db)
-      const { tagIds } = await readRecording(db, id)
-      return { id, tagIds, tags: await readTags(db) }
-    })
+  // A `deleting` row is already out of the Library, and each launch tries to erase it again.
+  function eraseOrLog(ids) {
+    return eraseRecordings({ database, files }, ids).catch(createErrorLogger('Erasing recordings'))
   }
 
-  async function readContents(orphanTitle) {
+  async function readContents() {
     await database.open()
-    let recordings = await transact(readRecordings)
-    const recoveries = await recover({ database, files, videos, createId }, recordings, orphanTitle)
-    if (recoveries.includes('recovered')) recordings = await transact(readRecordings)
-    return {
-      recordings: recordings.filter(({ status }) => status === 'ready'),
-      tags: await transact(readTags),
-      recoveries,
-    }
+    const rows = await transact(readRecordings)
+    const tags = await transact(readTags)
+    const deletedIds = rows.filter(({ status }) => status === 'deleting').map(({ id }) => id)
+    if (deletedIds.length > 0) await eraseOrLog(deletedIds)
+
+    const drafts = await collectDrafts({ files, createId }, rows).catch(
+      createErrorLogger('Collecting drafts', []),
+    )
+    // The check reads every page, so it runs only after a save that did not complete.
+    if (drafts.length > 0) await database.checkIntegrity()
+    return { recordings: rows.filter(({ status }) => status === 'ready'), tags, drafts }
   }
 
   return {
-    async open({ orphanTitle }) {
+    /** Resolves to `{ recordings, tags, drafts, wasQuarantined }`. */
+    async open() {
       try {
-        return await readContents(orphanTitle)
+        return await readContents()
       } catch (error) {
         if (!isCorruptDatabaseError(error)) throw error
         logError('Opening the library', error)
         await database.quarantine()
-        return { ...(await readContents(orphanTitle)), wasQuarantined: true }
+        return { ...(await readContents()), wasQuarantined: true }
       }
     },
 
-    async remove(id) {
-      await transact((db) => updateRecording(db, id, { status: 'deleting' }))
-      // The mark has taken it out of the Library, and the next launch erases whatever is left.
-      await erase({ database, files }, id).catch(createErrorLogger(`Erasing recording ${id}`))
+    async deleteRecordings(ids) {
+      await transact(async (db) => {
+        for (const id of ids) await updateRecording(db, id, { status: 'deleting' })
+      })
+      await eraseOrLog(ids)
     },
 
-    update: (id, changes) => transact((db) => updateRecording(db, id, changes)),
-    readTimeline: async (id) => openTimeline(await transact((db) => readRows(db, id))),
-    tag: (id, name) => retag(id, (db) => linkTag(db, id, name)),
-    untag: (id, tagId) => retag(id, (db) => unlinkTag(db, id, tagId)),
-    removeTag: (tagId) => transact((db) => deleteTag(db, tagId)),
+    updateRecording: (id, changes) => transact((db) => updateRecording(db, id, changes)),
+    readRows: (id) => transact((db) => readRows(db, id)),
+    readKeyRows: (id) => transact((db) => readKeyRows(db, id)),
+    linkTag: (ids, name) => transact((db) => linkTag(db, ids, name)),
+    unlinkTag: (id, tagId) => transact((db) => unlinkTag(db, id, tagId)),
+    deleteTag: (tagId) => transact((db) => deleteTag(db, tagId)),
   }
 }

@@ -1,61 +1,57 @@
-import { completeDraft, erase, findCameraFile, isVideo, keepVideo, ownerOf } from './saving'
 import { createErrorLogger } from '../logger'
-
-async function rescue(storage, draft) {
-  const { files, videos } = storage
-  let videoUri = files.list().find((name) => ownerOf(name) === draft.id && isVideo(name))
-  const cameraUri = videoUri ? null : findCameraFile(storage, draft)
-  if (cameraUri) videoUri = await keepVideo(storage, draft.id, cameraUri)
-
-  const durationMs = videoUri && (await videos.readDuration(files.getUri(videoUri)))
-  if (!durationMs) {
-    await erase(storage, draft.id)
-    return 'unrecoverable'
-  }
-  await completeDraft(storage, { ...draft, videoUri, durationMs })
-  return 'recovered'
-}
-
-/** Drafts for the videos that were filmed while the database could not be written. */
-async function draftsForStrays(storage, recordings, title) {
-  const { files, createId } = storage
-  for (const { uri } of files.listCameraFiles()) await keepVideo(storage, createId(), uri)
-  const knownIds = new Set(recordings.map(({ id }) => id))
-  return files
-    .list()
-    .filter((name) => isVideo(name) && !knownIds.has(ownerOf(name)))
-    .map((name) => ({
-      id: ownerOf(name),
-      boxId: null,
-      stripLabel: null,
-      title,
-      startedAt: new Date(files.getModifiedAt(name)).toISOString(),
-      aspectRatio: 16 / 9,
-      swapped: false,
-      stoppedMs: null,
-    }))
-}
+import { isPlayable } from './recording'
+import { completeDraft, getResultFields, inspectVideo } from './saving'
+import { createDraft } from './storage/recordingRows'
+import { readRows } from './storage/timelineRows'
+import {
+  claimVideo,
+  eraseRecordings,
+  getRecordingId,
+  listVideoNames,
+  moveCameraFile,
+} from './videoFiles'
 
 /**
- * Finishes what the last run left half done, given every recording, newest first. Returns a word
- * for each video: 'recovered', 'unrecoverable', or 'deferred' to the next launch.
+ * Empties the camera's cache, which must happen before anything new is recorded. `recordings` are
+ * all the rows, the latest first. Returns their drafts, and a new one for each video with no row.
  */
-export async function recover(storage, recordings, orphanTitle) {
-  const outcomes = []
-  const attempt = async (job) =>
-    outcomes.push(await job.catch(createErrorLogger('Recovering a draft', 'deferred')))
+export async function collectDrafts({ files, createId }, recordings) {
+  const drafts = recordings.filter(({ status }) => status === 'draft')
+  for (const draft of drafts) await claimVideo(files, draft)
+  for (const { uri } of files.listCameraFiles()) await moveCameraFile(files, createId(), uri)
 
-  for (const recording of recordings) {
-    if (recording.status === 'draft') await attempt(rescue(storage, recording))
-    if (recording.status === 'deleting')
-      await erase(storage, recording.id).catch(createErrorLogger('Erasing a recording'))
+  const knownIds = new Set(recordings.map(({ id }) => id))
+  const orphanDrafts = listVideoNames(files)
+    .filter((name) => !knownIds.has(getRecordingId(name)))
+    .map((name) => {
+      const startedAt = new Date(files.getModifiedAt(name)).toISOString()
+      return createDraft({ id: getRecordingId(name), startedAt, isOrphan: true })
+    })
+  return [...drafts, ...orphanDrafts]
+}
+
+/** Resolves to the recovered recording, or to null if `draft` had no video. */
+export async function recoverDraft({ database, files, videos }, draft) {
+  const video = await inspectVideo({ files, videos }, draft)
+  if (!video) {
+    await eraseRecordings({ database, files }, [draft.id]).catch(
+      createErrorLogger(`Erasing draft ${draft.id}`),
+    )
+    return null
   }
-  // A camera file could belong to a draft that has just been put off.
-  if (outcomes.includes('deferred')) return outcomes
+  const rows = await database.transact((db) => readRows(db, draft.id))
+  return completeDraft(database, draft, { ...video, ...getResultFields(rows) }, rows)
+}
 
-  const strays = await draftsForStrays(storage, recordings, orphanTitle).catch(
-    createErrorLogger('Listing orphan videos', []),
+/** Resolves to the updated recording if its unplayable video plays now, or else to null. */
+export async function retryUnplayable({ database, files, videos }, recording) {
+  const video =
+    files.exists(recording.videoUri) && (await inspectVideo({ files, videos }, recording))
+  if (!video || !isPlayable(video)) return null
+  return completeDraft(
+    database,
+    recording,
+    video,
+    await database.transact((db) => readRows(db, recording.id)),
   )
-  for (const draft of strays) await attempt(rescue(storage, draft))
-  return outcomes
 }

@@ -1,95 +1,80 @@
+import { findMainResult } from '../boxes'
+import { createErrorLogger } from '../logger'
 import { SECOND } from '../time'
 import {
-  deleteRecording,
-  ensureDraft,
   readLastCameraDelay,
   readRecording,
   updateRecording,
+  upsertDraft,
 } from './storage/recordingRows'
-import { alignRows, readRows } from './storage/timelineRows'
-import { openTimeline } from './timeline/timeline'
-import { logError } from '../logger'
+import { replaceKeyRows, replaceRows } from './storage/timelineRows'
+import { alignRows, selectKeyRows } from './timeline/rows'
+import { analyseRows } from './timeline/timeline'
+import { claimVideo, THUMBNAIL_EXTENSION } from './videoFiles'
 
-const THUMBNAIL_EXTENSION = 'jpg'
+/** The most that a timeline is shifted. A video that is shorter by more than this ended early. */
+export const MAX_CAMERA_DELAY_MS = 4 * SECOND
+
 const TYPICAL_CAMERA_DELAY_MS = 700
-// A video that is shorter by more than this did not start late: it ended early.
-const MAX_CAMERA_DELAY_MS = 4 * SECOND
+const MAX_TYPICAL_CAMERA_DELAY_MS = 1600
 
-export function getExtension(fileName) {
-  return fileName.split('.').at(-1)
+async function saveThumbnail({ files, videos }, id, videoUri, durationMs) {
+  const { uri, width, height } = await videos.createThumbnail(
+    files.getUri(videoUri),
+    durationMs / 2,
+  )
+  const thumbUri = `${id}.${THUMBNAIL_EXTENSION}`
+  await files.moveFromCache(uri, thumbUri)
+  return { thumbUri, aspectRatio: width / height }
 }
 
-/** A recording's files are named after it. */
-export function ownerOf(fileName) {
-  return fileName.split('.')[0]
+/** Resolves to the Recording fields that describe the video of `draft`, or null if it is empty. */
+export async function inspectVideo({ files, videos }, draft) {
+  const videoUri = await claimVideo(files, draft)
+  if (!videoUri || files.getSize(videoUri) === 0) return null
+  const durationMs = await videos.readDuration(files.getUri(videoUri))
+  if (durationMs === 0) return { videoUri, durationMs }
+  const thumbnail = await saveThumbnail({ files, videos }, draft.id, videoUri, durationMs).catch(
+    createErrorLogger(`Creating the thumbnail of ${videoUri}`),
+  )
+  return { videoUri, durationMs, ...thumbnail }
 }
 
-export function isVideo(fileName) {
-  return getExtension(fileName) !== THUMBNAIL_EXTENSION
+/**
+ * No camera reports when its first frame was taken, so that is counted back from the stop call.
+ * A camera that ends by itself reports it late, so `endedMs` gives only an upper bound.
+ */
+async function findCameraDelay(db, { stoppedMs, endedMs = Infinity }, durationMs) {
+  if (stoppedMs !== null && stoppedMs - durationMs <= MAX_CAMERA_DELAY_MS)
+    return Math.max(stoppedMs - durationMs, 0)
+  const maxDelayMs = Math.max(endedMs - durationMs, 0)
+  const measuredDelayMs = await readLastCameraDelay(db)
+  if (measuredDelayMs !== null) return Math.min(measuredDelayMs, maxDelayMs)
+  return maxDelayMs <= MAX_TYPICAL_CAMERA_DELAY_MS ? maxDelayMs : TYPICAL_CAMERA_DELAY_MS
 }
 
-/** Moves the camera's file out of the cache, which the system may empty. Returns its new name. */
-export async function keepVideo({ files }, id, cameraUri) {
-  const videoUri = `${id}.${getExtension(cameraUri)}`
-  await files.moveFromCache(cameraUri, videoUri)
-  return videoUri
+/** Returns the Recording fields for the result of the bout in `rows`. */
+export function getResultFields(rows, targetScore) {
+  const result = findMainResult(analyseRows(rows).segments, targetScore)
+  if (!result) return {}
+  const { leftScore, rightScore, weapon, isPartial } = result
+  return { finalLeft: leftScore, finalRight: rightScore, weapon, isScorePartial: isPartial }
 }
 
-/** The file that the camera left behind for a recording, when it never told where. */
-export function findCameraFile({ files }, { startedAt }) {
-  const [newest] = files.listCameraFiles().sort((a, b) => b.modifiedAt - a.modifiedAt)
-  // Some file systems round their times down to the second.
-  return newest && newest.modifiedAt > Date.parse(startedAt) - SECOND ? newest.uri : null
-}
-
-async function makeThumbnail({ files, videos }, { id, videoUri, durationMs }) {
-  try {
-    const { uri, width, height } = await videos.createThumbnail(
-      files.getUri(videoUri),
-      durationMs / 2,
-    )
-    const thumbUri = `${id}.${THUMBNAIL_EXTENSION}`
-    await files.moveFromCache(uri, thumbUri)
-    return { thumbUri, aspectRatio: width / height }
-  } catch (error) {
-    logError(`Creating the thumbnail of ${videoUri}`, error)
-    return { thumbUri: null }
-  }
-}
-
-/** Nothing tells when the first frame was taken, so it is counted back from the stop. */
-async function findCameraDelay(db, { stoppedMs, durationMs }) {
-  const isKnown = stoppedMs !== null && stoppedMs - durationMs <= MAX_CAMERA_DELAY_MS
-  if (isKnown) return Math.max(stoppedMs - durationMs, 0)
-  return (await readLastCameraDelay(db)) ?? TYPICAL_CAMERA_DELAY_MS
-}
-
-/** Makes a draft with a playable video a Library item, in one transaction. */
-export async function completeDraft(storage, draft) {
-  const { id, videoUri, durationMs } = draft
-  const thumbnail = await makeThumbnail(storage, draft)
-
-  return storage.database.transact(async (db) => {
-    const cameraDelayMs = await findCameraDelay(db, draft)
-    await ensureDraft(db, draft)
-    await alignRows(db, id, { cameraDelayMs, durationMs })
-    const { result } = openTimeline(await readRows(db, id))
-    await updateRecording(db, id, {
-      status: 'ready',
-      videoUri,
-      durationMs,
-      cameraDelayMs,
-      finalLeft: result?.leftScore ?? null,
-      finalRight: result?.rightScore ?? null,
-      weapon: result?.weapon ?? null,
-      ...thumbnail,
-    })
+/**
+ * Makes `draft` a Library item with `fields`, in one transaction. The `rows` of an unplayable video
+ * stay unshifted, so that a later launch can try it again.
+ */
+export function completeDraft(database, draft, fields, rows) {
+  const { id } = draft
+  const { durationMs } = fields
+  return database.transact(async (db) => {
+    const cameraDelayMs = durationMs > 0 ? await findCameraDelay(db, draft, durationMs) : null
+    const alignedRows = durationMs > 0 ? alignRows(rows, cameraDelayMs, durationMs) : rows
+    if (draft.status === 'draft') await upsertDraft(db, draft)
+    await replaceRows(db, id, 0, alignedRows)
+    await replaceKeyRows(db, id, selectKeyRows(alignedRows))
+    await updateRecording(db, id, { ...fields, cameraDelayMs, status: 'ready' })
     return readRecording(db, id)
   })
-}
-
-/** The row goes last, so that an interrupted erase is found and finished at the next launch. */
-export async function erase({ database, files }, id) {
-  for (const name of files.list()) if (ownerOf(name) === id) await files.remove(name)
-  await database.transact((db) => deleteRecording(db, id))
 }

@@ -1,38 +1,41 @@
 import { foldText } from '../text'
 
-/** Folds every searchable text once, so that a keystroke only compares. */
-export function indexRecordings(recordings, tagsById) {
-  return recordings.map((recording) => ({
-    recording,
-    text: [
-      foldText(recording.title),
-      foldText(recording.stripLabel ?? ''),
-      ...recording.tagIds.map((tagId) => tagsById[tagId].foldedName),
-    ].join('\n'),
-  }))
+// Splits "u17 pool" into "u", "17" and "pool".
+const TOKEN_PATTERN = /\d+|[^\d\s]+/g
+
+export function tokenizeText(text) {
+  return foldText(text).match(TOKEN_PATTERN) ?? []
 }
 
-// A strip's name is one term, so that "strip 1" matches neither strip 12 nor strip 3 in pool 1.
-const STRIP_NAME_PATTERN = /\b(?:strip|piste) \d+/g
-
-/** Returns a predicate that is true for a folded text that contains every term of `query`. */
-function createTextMatcher(query) {
-  const foldedQuery = foldText(query)
-  const stripNames = foldedQuery.match(STRIP_NAME_PATTERN) ?? []
-  const stripPatterns = stripNames.map((name) => new RegExp(`${name}(?!\\d)`))
-  const words = foldedQuery.replace(STRIP_NAME_PATTERN, '').split(' ')
-  return (text) =>
-    words.every((word) => text.includes(word)) &&
-    stripPatterns.every((pattern) => pattern.test(text))
+function isNumber(token) {
+  return token !== undefined && token[0] >= '0' && token[0] <= '9'
 }
 
-/** The recordings that have every chosen tag and every word of the query. */
-export function searchRecordings(index, { query, tagIds }) {
-  const matchesQuery = createTextMatcher(query)
-  return index
-    .filter(
-      ({ recording, text }) =>
-        tagIds.every((tagId) => recording.tagIds.includes(tagId)) && matchesQuery(text),
-    )
-    .map(({ recording }) => recording)
+/**
+ * "pool 1" matches "Pool 1", but not "Pool 12" or pool 2 on strip 1. If the recording never numbers
+ * that word, the number can be later in the same text, or begin another: "Nationals final 2027".
+ */
+function hasNumberedWord(fields, word, number) {
+  const isWord = (token) => token.includes(word)
+  const followingNumbers = fields.flatMap((tokens) =>
+    tokens.filter((token, index) => index > 0 && isNumber(token) && isWord(tokens[index - 1])),
+  )
+  if (followingNumbers.length > 0) return followingNumbers.includes(number)
+  return fields.some(
+    (tokens) => tokens[0] === number || (tokens.includes(number) && tokens.some(isWord)),
+  )
+}
+
+/** Returns a predicate for a recording's texts, each tokenized. It needs every term of `query`. */
+export function createQueryMatcher(query) {
+  const terms = tokenizeText(query)
+  return (fields) =>
+    terms.every((term, index) => {
+      if (!isNumber(term))
+        return fields.some((tokens) => tokens.some((token) => token.includes(term)))
+      const followsWord = index > 0 && !isNumber(terms[index - 1])
+      return followsWord
+        ? hasNumberedWord(fields, terms[index - 1], term)
+        : fields.some((tokens) => tokens.includes(term))
+    })
 }

@@ -1,11 +1,23 @@
 import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
-import { indexRecordings } from '../recordings'
+import { foldText } from '../text'
 
-const newestFirst = (a, b) => Number(a.startedAt < b.startedAt) - Number(a.startedAt > b.startedAt)
+function compareTexts(a, b) {
+  return Number(a > b) - Number(a < b)
+}
 
-const recordings = createEntityAdapter({ sortComparer: newestFirst })
-const tags = createEntityAdapter()
+const recordings = createEntityAdapter({
+  sortComparer: (a, b) => compareTexts(b.startedAt, a.startedAt),
+})
+const tags = createEntityAdapter({
+  sortComparer: (a, b) => compareTexts(a.foldedName, b.foldedName),
+})
 
+/**
+ * @typedef {object} LibraryState
+ * @property {'opening' | 'ready' | 'tooNew' | 'unreadable'} status
+ * @property {object} recordings Recording entities, the newest first.
+ * @property {object} tags `{ id, name, foldedName }` entities, by name.
+ */
 const librarySlice = createSlice({
   name: 'library',
   initialState: {
@@ -22,24 +34,29 @@ const librarySlice = createSlice({
     libraryRefused(state, { payload: status }) {
       state.status = status
     },
-    recordingAdded(state, { payload: recording }) {
-      recordings.addOne(state.recordings, recording)
+    recordingSaved(state, { payload: recording }) {
+      recordings.setOne(state.recordings, recording)
     },
     recordingChanged(state, { payload: { id, changes } }) {
       Object.assign(state.recordings.entities[id], changes)
     },
-    recordingRemoved(state, { payload: id }) {
-      recordings.removeOne(state.recordings, id)
+    recordingsRemoved(state, { payload: ids }) {
+      recordings.removeMany(state.recordings, ids)
     },
-    recordingRetagged(state, { payload }) {
-      tags.setAll(state.tags, payload.tags)
-      state.recordings.entities[payload.id].tagIds = payload.tagIds
+    tagLinked(state, { payload: { ids, tag } }) {
+      tags.addOne(state.tags, tag)
+      for (const id of ids) {
+        const tagIds = state.recordings.entities[id]?.tagIds
+        if (tagIds && !tagIds.includes(tag.id)) tagIds.push(tag.id)
+      }
+    },
+    tagUnlinked(state, { payload: { ids, tagId } }) {
+      for (const recording of ids.map((id) => state.recordings.entities[id])) {
+        recording.tagIds = recording.tagIds.filter((otherId) => otherId !== tagId)
+      }
     },
     tagRemoved(state, { payload: tagId }) {
       tags.removeOne(state.tags, tagId)
-      for (const { tagIds } of Object.values(state.recordings.entities)) {
-        if (tagIds.includes(tagId)) tagIds.splice(tagIds.indexOf(tagId), 1)
-      }
     },
   },
 })
@@ -47,14 +64,14 @@ const librarySlice = createSlice({
 export const {
   libraryOpened,
   libraryRefused,
-  recordingAdded,
+  recordingSaved,
   recordingChanged,
-  recordingRemoved,
-  recordingRetagged,
+  recordingsRemoved,
+  tagLinked,
+  tagUnlinked,
   tagRemoved,
 } = librarySlice.actions
 
-/** 'opening', 'ready', 'tooNew' or 'unreadable'. */
 export function selectLibraryStatus(state) {
   return state.library.status
 }
@@ -67,12 +84,20 @@ export const { selectAll: selectTags, selectEntities: selectTagsById } = tags.ge
   (state) => state.library.tags,
 )
 
-export const selectSearchIndex = createSelector(selectRecordings, selectTagsById, indexRecordings)
-
-export const selectTagCounts = createSelector(selectRecordings, (all) => {
-  const counts = {}
-  for (const tagId of all.flatMap(({ tagIds }) => tagIds)) counts[tagId] = (counts[tagId] ?? 0) + 1
-  return counts
+/** Returns the fencers' names, each once, the most recently used first. */
+export const selectFencerNames = createSelector(selectRecordings, (allRecordings) => {
+  const names = new Set(
+    allRecordings.flatMap(({ leftName, rightName }) => [leftName, rightName]).filter(Boolean),
+  )
+  const namesByKey = new Map()
+  for (const name of names)
+    if (!namesByKey.has(foldText(name))) namesByKey.set(foldText(name), name)
+  return [...namesByKey.values()]
 })
+
+export function selectPreviousRecording(state, id) {
+  const { ids, entities } = state.library.recordings
+  return entities[ids[ids.indexOf(id) + 1]]
+}
 
 export default librarySlice.reducer

@@ -1,44 +1,68 @@
 import { NewerFormatError } from '../errors'
 import { createErrorLogger, logError } from '../logger'
-import i18n, { describeStop } from '../i18n'
-import { getExportFileName, getExtension, writeSubtitles } from '../recordings'
+import { isPlayable, recoverDraft, retryUnplayable } from '../recordings'
 import {
   libraryOpened,
   libraryRefused,
   recordingChanged,
-  recordingRemoved,
-  recordingRetagged,
+  recordingSaved,
+  recordingsRemoved,
+  selectRecordings,
+  selectTagsById,
+  tagLinked,
   tagRemoved,
+  tagUnlinked,
 } from './LibrarySlice'
 import { reportError, toastRaised } from './ToastSlice'
 
-const RECOVERY_NEWS_BY_WEIGHT = ['unrecoverable', 'deferred', 'recovered']
-
-/** Makes a thunk show a toast if it fails, and resolve to whether it worked. */
-function toastingFailure(context, message, thunk) {
-  return async (dispatch, getState, services) => {
+/** Wraps a thunk so that it reports its failure, and resolves to whether it succeeded. */
+function reportWriteErrors(context, thunk) {
+  return async (dispatch) => {
     try {
-      await thunk(dispatch, services)
+      await dispatch(thunk)
       return true
     } catch (error) {
-      dispatch(reportError(context, error, message))
+      dispatch(reportError(context, error, 'writeFailed'))
       return false
     }
   }
 }
 
+/** Resolves to the message that describes the outcome. */
+function recoverRecording(draft) {
+  return async (dispatch, getState, { database, files, videos }) => {
+    const recording = await recoverDraft({ database, files, videos }, draft)
+    if (!recording) return 'unrecoverable'
+    dispatch(recordingSaved(recording))
+    return isPlayable(recording) ? 'recovered' : 'unplayable'
+  }
+}
+
+/** Loading a damaged video can take 20 s, so this runs after the Library is open. */
+function runRecovery({ recordings, drafts, wasQuarantined }) {
+  return async (dispatch, getState, { database, files, videos }) => {
+    if (wasQuarantined) dispatch(toastRaised('libraryDamaged'))
+    for (const draft of drafts) {
+      const message = await dispatch(recoverRecording(draft)).catch(
+        createErrorLogger(`Recovering ${draft.id}`, 'saveDeferred'),
+      )
+      if (!wasQuarantined) dispatch(toastRaised(message))
+    }
+    for (const recording of recordings.filter((candidate) => !isPlayable(candidate))) {
+      const updatedRecording = await retryUnplayable({ database, files, videos }, recording).catch(
+        createErrorLogger(`Retrying ${recording.id}`),
+      )
+      if (updatedRecording) dispatch(recordingSaved(updatedRecording))
+    }
+  }
+}
+
 export function openLibrary() {
-  return async (dispatch, getState, { library, sharing }) => {
-    // Copies live in the cache, so the system clears whatever this cannot.
-    sharing.removeOldCopies().catch(createErrorLogger('Removing old shared copies'))
+  return async (dispatch, getState, { library }) => {
     try {
-      const { recoveries, wasQuarantined, ...contents } = await library.open({
-        orphanTitle: i18n.t('library.recoveredTitle'),
-      })
+      const contents = await library.open()
       dispatch(libraryOpened(contents))
-      const news = RECOVERY_NEWS_BY_WEIGHT.find((outcome) => recoveries.includes(outcome))
-      if (wasQuarantined) dispatch(toastRaised('libraryDamaged'))
-      else if (news) dispatch(toastRaised(news))
+      dispatch(runRecovery(contents))
     } catch (error) {
       logError('Opening the library', error)
       dispatch(libraryRefused(error instanceof NewerFormatError ? 'tooNew' : 'unreadable'))
@@ -47,57 +71,46 @@ export function openLibrary() {
 }
 
 export function editRecording(id, changes) {
-  return toastingFailure(`Updating recording ${id}`, 'writeFailed', (dispatch, { library }) => {
+  return reportWriteErrors(`Updating recording ${id}`, (dispatch, getState, { library }) => {
     dispatch(recordingChanged({ id, changes }))
-    return library.update(id, changes)
+    return library.updateRecording(id, changes)
   })
 }
 
-export function deleteRecording(id) {
-  return toastingFailure(
-    `Deleting recording ${id}`,
-    'writeFailed',
-    async (dispatch, { library }) => {
-      await library.remove(id)
-      dispatch(recordingRemoved(id))
-    },
-  )
+export function deleteRecordings(ids) {
+  return reportWriteErrors('Deleting recordings', async (dispatch, getState, { library }) => {
+    await library.deleteRecordings(ids)
+    dispatch(recordingsRemoved(ids))
+  })
 }
 
-export function tagRecording(id, name) {
-  return toastingFailure('Adding a tag', 'writeFailed', async (dispatch, { library }) => {
-    dispatch(recordingRetagged(await library.tag(id, name)))
+export function tagRecordings(ids, name) {
+  return reportWriteErrors('Adding a tag', async (dispatch, getState, { library }) => {
+    dispatch(tagLinked({ ids, tag: await library.linkTag(ids, name) }))
   })
+}
+
+function offerTagUndo(ids, { name }) {
+  return toastRaised('removed', { values: { name }, undoAction: tagRecordings(ids, name) })
 }
 
 export function untagRecording(id, tagId) {
-  return toastingFailure('Removing a tag', 'writeFailed', async (dispatch, { library }) => {
-    dispatch(recordingRetagged(await library.untag(id, tagId)))
+  return reportWriteErrors('Removing a tag', async (dispatch, getState, { library }) => {
+    await library.unlinkTag(id, tagId)
+    dispatch(tagUnlinked({ ids: [id], tagId }))
+    dispatch(offerTagUndo([id], selectTagsById(getState())[tagId]))
   })
 }
 
 export function deleteTag(tagId) {
-  return toastingFailure('Deleting a tag', 'writeFailed', async (dispatch, { library }) => {
-    await library.removeTag(tagId)
+  return reportWriteErrors('Deleting a tag', async (dispatch, getState, { library }) => {
+    const tag = selectTagsById(getState())[tagId]
+    const ids = selectRecordings(getState())
+      .filter(({ tagIds }) => tagIds.includes(tagId))
+      .map(({ id }) => id)
+    await library.deleteTag(tagId)
+    dispatch(tagUnlinked({ ids, tagId }))
     dispatch(tagRemoved(tagId))
+    dispatch(offerTagUndo(ids, tag))
   })
-}
-
-export function shareVideo(recording) {
-  return toastingFailure('Sharing a video', 'shareFailed', (dispatch, { files, sharing }) => {
-    const name = getExportFileName(recording, getExtension(recording.videoUri))
-    return sharing.shareFile(files.getUri(recording.videoUri), name)
-  })
-}
-
-export function shareSubtitles(recording) {
-  return toastingFailure(
-    'Sharing subtitles',
-    'shareFailed',
-    async (dispatch, { library, sharing }) => {
-      const describe = (stop) => describeStop(i18n.t, stop, recording.swapped)
-      const text = writeSubtitles(recording, await library.readTimeline(recording.id), describe)
-      await sharing.shareText(text, getExportFileName(recording, 'srt'))
-    },
-  )
 }

@@ -4,20 +4,21 @@ import { createFeed } from '../boxes'
 import { resumeClock, suspendClock } from '../clock'
 import { createDatabase, createLibrary, createRecorder } from '../recordings'
 import { restoreKnownBoxes, saveSnapshots } from './feedThunks'
-import libraryReducer from './LibrarySlice'
+import libraryReducer, { recordingSaved } from './LibrarySlice'
 import { openLibrary } from './libraryThunks'
 import liveReducer, { hallChanged } from './LiveSlice'
 import { persistSlice } from './persistence'
 import profilesReducer, {
   profileMoved,
   PROFILES_FORMAT,
+  selectConfirmedProfile,
   selectProfile,
   selectTargetScore,
 } from './ProfilesSlice'
-import recorderReducer from './RecorderSlice'
 import settingsReducer, { SETTINGS_FORMAT } from './SettingsSlice'
+import { removeTemporaryFiles } from './shareThunks'
 import snapshotsReducer, { SNAPSHOTS_FORMAT } from './SnapshotsSlice'
-import toastReducer from './ToastSlice'
+import toastReducer, { reportError, toastRaised } from './ToastSlice'
 
 /**
  * Builds and starts everything that outlives a screen. Call it once per process.
@@ -25,19 +26,29 @@ import toastReducer from './ToastSlice'
  * @param {import('../device').Device} device
  */
 export function createAppCore(device) {
-  const { files, videos, createId } = device
+  const { camera, createId, files, lifeCycle, videos } = device
   const dispatch = (action) => store.dispatch(action)
+  const getTargetScore = (boxId) => selectTargetScore(store.getState(), boxId)
 
   const feed = createFeed({
     getProfile: (boxId) => selectProfile(store.getState(), boxId),
-    getTargetScore: (boxId) => selectTargetScore(store.getState(), boxId),
+    getTargetScore,
     onChange: (batch) => dispatch(hallChanged(batch)),
     onBoxIdChange: (previousId, nextId) => dispatch(profileMoved({ previousId, nextId })),
     onSnapshots: (snapshotsById) => dispatch(saveSnapshots(snapshotsById)),
   })
   const database = createDatabase(device.sqlite)
-  const library = createLibrary({ database, files, videos, createId })
-  const recorder = createRecorder({ database, files, videos, createId, feed })
+  const library = createLibrary({ database, files, createId })
+  const recorder = createRecorder(
+    { camera, createId, database, feed, files, lifeCycle, videos },
+    {
+      getStripLabel: (boxId) => selectConfirmedProfile(store.getState(), boxId)?.stripLabel ?? null,
+      getTargetScore,
+      onSaved: (recording) => dispatch(recordingSaved(recording)),
+      onMessage: (message) => dispatch(toastRaised(message)),
+      onError: (context, error, message) => dispatch(reportError(context, error, message)),
+    },
+  )
   const services = { ...device, database, feed, library, recorder }
 
   const persistence = { storage: device.keyValueStorage, dispatch }
@@ -47,7 +58,6 @@ export function createAppCore(device) {
       profiles: persistSlice(profilesReducer, PROFILES_FORMAT, persistence),
       snapshots: persistSlice(snapshotsReducer, SNAPSHOTS_FORMAT, persistence),
       live: liveReducer,
-      recorder: recorderReducer,
       library: libraryReducer,
       toast: toastReducer,
     },
@@ -61,12 +71,13 @@ export function createAppCore(device) {
     devTools: false,
   })
 
-  device.lifeCycle.onForegroundChange((isInForeground) =>
+  lifeCycle.onForegroundChange((isInForeground) =>
     isInForeground ? resumeClock() : suspendClock(),
   )
   const persistor = persistStore(store, null, () => {
     dispatch(restoreKnownBoxes())
     dispatch(openLibrary())
+    dispatch(removeTemporaryFiles())
   })
 
   return { store, persistor, services }

@@ -1,6 +1,6 @@
 export { getBoardLayout } from './boardLayout'
 export { buildCaptionShapes, buildClockShape, buildPassivityShape } from './clockShapes'
 export { buildFencerShapes, getFencerState } from './fencerShapes'
-export { buildOverlayShapes, getOverlaySize } from './overlay'
+export { buildOverlayShapes, getOverlaySize, OVERLAY_MARGIN_SHARE } from './overlay'
 export { buildBackgroundShapes, ICON_GRID_SIZE, TEXT_BASELINE_EMS } from './shapes'
 export { estimateTextEms } from './textWidth'

@@ -12,6 +12,9 @@ import {
 import { buildTextShape } from './shapes'
 import { truncateText } from './textWidth'
 
+/** The space under the band, as a share of the picture's height. */
+export const OVERLAY_MARGIN_SHARE = 0.025
+
 const WIDTH = 312
 const HEIGHT = 40
 const PADDING = 4

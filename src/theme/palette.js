@@ -62,7 +62,7 @@ export const constantUses = {
   onBox: neutral(5),
   stage: neutral(0),
   stageScrim: translucent(neutral(6), 0.82),
-  shutter: red(61),
+  recordButton: red(61),
   recording: red(42),
   toastAction: amber(70),
   onRecording: neutral(100),

@@ -1,4 +1,4 @@
-// expo-file-system, strict where the real one is: missing files and folders throw.
+// expo-file-system, strict where the real one is: missing files and directories throw.
 import { phone } from './phone'
 
 class Entry {
@@ -12,6 +12,31 @@ class Entry {
 
 const getParentUri = (uri) => uri.slice(0, uri.lastIndexOf('/'))
 
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' }
+
+class FileHandle {
+  offset = 0
+  constructor(content, mode) {
+    Object.assign(this, { content, mode })
+    phone.openHandleCount++
+  }
+  readBytes(length) {
+    return this.content.bytes.subarray(this.offset, (this.offset += length))
+  }
+  writeBytes(newBytes) {
+    if (this.mode !== FileMode.ReadWrite) throw new Error('The handle is read-only')
+    const { bytes } = this.content
+    this.content.bytes = Buffer.concat([
+      bytes.subarray(0, this.offset),
+      newBytes,
+      bytes.subarray((this.offset += newBytes.length)),
+    ])
+  }
+  close() {
+    phone.openHandleCount--
+  }
+}
+
 export class File extends Entry {
   get exists() {
     return phone.files.has(this.uri)
@@ -22,8 +47,23 @@ export class File extends Entry {
   get lastModified() {
     return phone.files.get(this.uri)?.modifiedAt ?? null
   }
-  write(text) {
-    store(this, { text })
+  get size() {
+    const { size, bytes } = phone.files.get(this.uri) ?? {}
+    return size ?? bytes?.length ?? 0
+  }
+  create() {
+    if (this.exists) throw new Error('The file exists')
+    phone.directories.add(Paths.cache.uri)
+    this.write('')
+  }
+  write(text, { encoding, append } = {}) {
+    if (phone.failing.write) throw new Error('write failed: ENOSPC (No space left on device)')
+    const existingBytes = append ? [phone.files.get(this.uri).bytes] : []
+    storeContent(this, { bytes: Buffer.concat([...existingBytes, Buffer.from(text, encoding)]) })
+  }
+  open(mode) {
+    if (!this.exists) throw new Error('No such file')
+    return new FileHandle(phone.files.get(this.uri), mode)
   }
   delete() {
     if (phone.failing.delete || !phone.files.delete(this.uri)) throw new Error('Cannot delete')
@@ -32,7 +72,7 @@ export class File extends Entry {
     await null
     if (!this.exists) throw new Error('No such file')
     if (destination.exists && !options?.overwrite) throw new Error('The destination exists')
-    store(destination, phone.files.get(this.uri))
+    storeContent(destination, phone.files.get(this.uri))
   }
   async move(destination, options) {
     await this.copy(destination, options)
@@ -40,8 +80,8 @@ export class File extends Entry {
   }
 }
 
-function store({ uri }, content) {
-  if (!phone.directories.has(getParentUri(uri))) throw new Error('No such folder')
+function storeContent({ uri }, content) {
+  if (!phone.directories.has(getParentUri(uri))) throw new Error('No such directory')
   phone.files.set(uri, content)
 }
 
@@ -53,12 +93,12 @@ export class Directory extends Entry {
     return this.list().length * 1e6
   }
   create({ idempotent, intermediates } = {}) {
-    if (this.exists && !idempotent) throw new Error('The folder exists')
+    if (this.exists && !idempotent) throw new Error('The directory exists')
     if (intermediates) phone.directories.add(getParentUri(this.uri))
     phone.directories.add(this.uri)
   }
   list() {
-    if (!this.exists) throw new Error('No such folder')
+    if (!this.exists) throw new Error('No such directory')
     const within = (uris) => [...uris].filter((uri) => getParentUri(uri) === this.uri)
     return [
       ...within(phone.files.keys()).map((uri) => new File(uri)),
@@ -88,10 +128,18 @@ export async function getFreeDiskStorageAsync() {
   return phone.freeBytes + phone.purgeableBytes
 }
 
+export async function readAsStringAsync(uri, { encoding, position, length }) {
+  if (position >= 2 ** 31) throw new Error('position does not fit an Int')
+  return phone.files
+    .get(uri)
+    .bytes.subarray(position, position + length)
+    .toString(encoding)
+}
+
 /** Writes as a native library does. Returns the file's URI. */
-export function writeToCache(folder, name, content) {
-  const file = new File(Paths.cache, folder, name)
+export function writeToCache(directory, name, content) {
+  const file = new File(Paths.cache, directory, name)
   phone.directories.add(getParentUri(file.uri))
-  store(file, content)
+  storeContent(file, content)
   return file.uri
 }

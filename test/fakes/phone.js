@@ -1,4 +1,4 @@
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 const appStateListeners = new Set()
 
@@ -6,9 +6,10 @@ const appStateListeners = new Set()
 export const phone = {
   reset() {
     phone.killApp()
+    Platform.OS = 'ios'
     Object.assign(phone, {
       container: 'file:///app-1',
-      /** By URI: `{ modifiedAt, durationMs, text }`. A video with no duration cannot be played. */
+      /** By URI: `{ modifiedAt, durationMs, size, bytes }`. A video with no duration cannot be played. */
       files: new Map(),
       directories: new Set(),
       freeBytes: 8e9,
@@ -20,9 +21,17 @@ export const phone = {
       players: [],
       shared: [],
       awakeTags: new Set(),
+      isAutoRotateOn: true,
+      exportPage: null,
+      openHandleCount: 0,
       orientation: 1,
       orientationLock: null,
-      camera: { startDelayMs: 1200, extension: 'mov', granted: ['camera', 'microphone'], takes: 0 },
+      camera: {
+        startDelayMs: 1200,
+        extension: 'mov',
+        granted: ['camera', 'microphone'],
+        captureCount: 0,
+      },
       /** What goes wrong. `sql` is a pattern of statements that fail. */
       failing: {},
     })

@@ -1,6 +1,8 @@
-// expo-video and expo-video-thumbnails. Seeks land late, setting the rate starts a paused player
-// as on iOS, and any call after release throws.
+// expo-video and expo-video-thumbnails. Seeks complete late, and any call after release throws.
+// As on iOS, setting the rate starts a paused player, and a seek cancels the one before it unless
+// scrubbing. As on Android, nothing plays while scrubbing, and buffering is reported as a pause.
 import { useEffect, useMemo } from 'react'
+import { Platform } from 'react-native'
 import { writeToCache } from './fileSystem'
 import { phone } from './phone'
 
@@ -12,15 +14,25 @@ export function createVideoPlayer(uri) {
   const emit = (name, event) =>
     listeners.forEach((entry) => entry.name === name && entry.listener(event))
   const state = { seconds: 0, rate: 1, isPlaying: false, isReleased: false }
+  let seekTimer = null
 
   function setPlaying(isPlaying) {
     if (isPlaying !== state.isPlaying) emit('playingChange', { isPlaying })
     state.isPlaying = isPlaying
   }
 
+  function setBuffering(isBuffering) {
+    if (Platform.OS !== 'android') return
+    player.status = isBuffering ? 'loading' : 'readyToPlay'
+    if (state.isPlaying) emit('playingChange', { isPlaying: !isBuffering })
+  }
+
   const ticker = setInterval(() => {
-    if (state.isPlaying) state.seconds += (state.rate * TICK_MS) / 1000
-    if (state.isPlaying && state.seconds >= player.duration) emit('playToEnd')
+    if (state.isPlaying && !state.hasEnded && !player.scrubbingModeOptions.scrubbingModeEnabled) {
+      state.seconds = Math.min(state.seconds + (state.rate * TICK_MS) / 1000, player.duration)
+      state.hasEnded = state.seconds === player.duration
+      if (state.hasEnded) emit('playToEnd')
+    }
     if (player.timeUpdateEventInterval) emit('timeUpdate', { currentTime: state.seconds })
   }, TICK_MS)
 
@@ -28,8 +40,15 @@ export function createVideoPlayer(uri) {
     status: 'loading',
     duration: 0,
     timeUpdateEventInterval: 0,
+    scrubbingModeOptions: {},
     set currentTime(seconds) {
-      setTimeout(() => (state.seconds = seconds), SEEK_MS)
+      if (!player.scrubbingModeOptions.scrubbingModeEnabled) clearTimeout(seekTimer)
+      setBuffering(true)
+      seekTimer = setTimeout(() => {
+        state.seconds = seconds
+        state.hasEnded = false
+        setBuffering(false)
+      }, SEEK_MS)
     },
     set playbackRate(rate) {
       state.rate = rate

@@ -1,50 +1,27 @@
-import { measureFreeSpace, selectRecorder } from '../../src/redux'
+import { HOUR } from '../../src/time'
 import { phone } from '../fakes/phone'
 import { query } from '../fakes/sqlite'
-import { launchApp, advanceTime } from '../support/launchApp'
-
-const SAVED_FILES = ['documents/recordings/id.jpg', 'documents/recordings/id.mov']
+import { advanceTime, launchApp } from '../support/launchApp'
+import {
+  expectRecordedTouch,
+  launchBesideBox,
+  recordTouch,
+  SAVED_FILES,
+} from '../support/recordedBout'
 
 let app
 let box
 
-/** Films ten seconds from the press. The camera starts 1.2 s late, so the hit is at 2.8 s. */
-async function filmATouch() {
-  app.startRecording('SkF:4')
-  await advanceTime(4000)
-  app.hall.work(box, () => box.hit('left'))
-  await advanceTime(500)
-  app.hall.work(box, () => box.award('left'))
-  await advanceTime(5500)
-}
-
-async function expectTheBout({ hitMs = 2800 } = {}) {
-  expect(app.getRecordings()).toMatchObject([
-    { stripLabel: 'Strip 4', weapon: 'epee', finalLeft: 4, finalRight: 2 },
-  ])
-  expect((await app.readTimeline()).touchStops.map(({ tMs }) => tMs)).toEqual([hitMs])
-  expect(phone.listPaths()).toEqual(SAVED_FILES)
-  expect(selectRecorder(app.getState()).phase).toBe('idle')
-}
-
-function expectNothing() {
-  expect(app.getRecordings()).toEqual([])
-  expect(query('SELECT id FROM Recording UNION SELECT id FROM TimelineEvent')).toEqual([])
-  expect(phone.listPaths()).toEqual([])
-}
-
 beforeEach(async () => {
-  app = await launchApp()
-  box = app.hall.addBox({ strip: 4, weapon: 'epee', leftScore: 3, rightScore: 2 })
-  await advanceTime(500)
+  ;({ app, box } = await launchBesideBox())
 })
 
 test('saves the video and a timeline that counts from its first frame', async () => {
-  await filmATouch()
+  await recordTouch(app, box)
   await app.stopRecording()
-  await expectTheBout()
+  await expectRecordedTouch(app)
   expect(app.getRecordings()[0].durationMs).toBe(8800)
-  expect(query('SELECT tMs, isTouch FROM TimelineEvent LIMIT 3')).toEqual([
+  expect(query('SELECT tMs, isTouch FROM TimelineEvent ORDER BY tMs LIMIT 3')).toEqual([
     { tMs: 0, isTouch: 0 },
     { tMs: 2800, isTouch: 1 },
     { tMs: 3300, isTouch: 1 },
@@ -53,8 +30,24 @@ test('saves the video and a timeline that counts from its first frame', async ()
 })
 
 test('a recording with no box has no timeline or score', async () => {
-  expect(await app.recordClip()).toMatchObject({ title: 'Recording', boxId: null, finalLeft: null })
+  expect(await app.recordClip()).toMatchObject({ boxId: null, finalLeft: null })
   expect(query('SELECT * FROM TimelineEvent')).toEqual([])
+})
+
+test('recordings still play after the documents directory moves', async () => {
+  const { videoUri, thumbUri } = await app.recordClip('SkF:4')
+  phone.moveContainer('file:///app-2')
+  const { files, videos } = (await launchApp()).services
+  const duration = videos.readDuration(files.getUri(videoUri))
+  await advanceTime(100)
+  expect(await duration).toBe(3800)
+  expect(files.exists(thumbUri)).toBe(true)
+})
+
+test('the video is kept when its thumbnail fails', async () => {
+  phone.failing.thumbnail = true
+  expect(await app.recordClip()).toMatchObject({ thumbUri: null, aspectRatio: 16 / 9 })
+  expect(phone.listPaths()).toEqual([SAVED_FILES[1]])
 })
 
 describe('storage', () => {
@@ -62,22 +55,21 @@ describe('storage', () => {
     [199e6, 0],
     [200e6, 1],
     [null, 1],
-  ])('with %s bytes free, the camera starts %i times', async (freeBytes, takes) => {
+  ])('with %s bytes free, the camera starts %i times', async (freeBytes, expected) => {
     phone.freeBytes = freeBytes
-    await app.dispatch(measureFreeSpace())
-    app.startRecording()
-    expect(phone.camera.takes).toBe(takes)
+    await app.startRecording()
+    expect(phone.camera.captureCount).toBe(expected)
   })
 
   test.each([
     ['runs low', () => {}],
-    ['is full and the camera rejects', () => phone.camera.take.fail()],
-  ])('that %s stops, saves and says why', async (name, react) => {
-    await filmATouch()
+    ['is full and the camera rejects', () => phone.camera.capture.fail()],
+  ])('that %s stops, saves and says why', async (name, updateCamera) => {
+    await recordTouch(app, box)
     phone.freeBytes = 30e6
-    react()
+    updateCamera()
     await advanceTime(2000)
-    await expectTheBout()
+    await expectRecordedTouch(app)
     expect(app.getToast()).toBe('storageFull')
   })
 })
@@ -85,208 +77,128 @@ describe('storage', () => {
 describe('a camera', () => {
   test.each([
     ['with its file', undefined],
-    ['with no word of its file', null],
+    ['without reporting its file', null],
   ])('that a call ends %s is saved', async (name, result) => {
-    await filmATouch()
-    phone.camera.take.end(result)
+    await recordTouch(app, box)
+    phone.camera.capture.end(result)
     await advanceTime(1000)
-    await expectTheBout()
+    await expectRecordedTouch(app)
     expect(app.getToast()).toBe('interrupted')
   })
 
-  test('that never answers has its file found', async () => {
-    phone.camera.onStop = 'closeFile'
-    await filmATouch()
-    await app.stopRecording()
-    await advanceTime(8000)
-    await expectTheBout()
+  test('that ends by itself and reports it 1.5 s later is in sync', async () => {
+    await recordTouch(app, box)
+    phone.camera.capture.closeFile()
+    await advanceTime(1500)
+    phone.camera.capture.end()
+    await advanceTime(1000)
+    await expectRecordedTouch(app)
   })
 
-  test('that never answers and is still writing has its file kept for the next launch', async () => {
-    phone.camera.onStop = 'nothing'
-    await filmATouch()
-    await app.stopRecording()
-    await advanceTime(8000)
-    expect(app.getToast()).toBe('deferred')
-    phone.camera.take.closeFile()
-    app = await launchApp()
-    expect(app.getRecordings()).toMatchObject([{ finalLeft: 4 }])
-  })
-
-  test('that loses an early stop is stopped again, and leaves nothing empty', async () => {
-    phone.camera.startDelayMs = 1000
-    app.startRecording('SkF:4')
-    await app.stopRecording()
-    expectNothing()
-    expect(app.getToast()).toBe('nothingFilmed')
-  })
-
-  test('that died long before Stop keeps its timeline in step', async () => {
-    await filmATouch()
-    phone.camera.take.closeFile()
-    await advanceTime(60_000)
-    await app.stopRecording()
-    await expectTheBout({ hitMs: 3300 })
-  })
-})
-
-describe('a killed app', () => {
-  test('recovers the video and its timeline, on a typical camera delay', async () => {
-    await filmATouch()
-    phone.camera.take.closeFile()
-    app = await launchApp()
-    await expectTheBout({ hitMs: 3300 })
-    expect(app.getToast()).toBe('recovered')
-  })
-
-  test('uses the delay that this camera had the time before', async () => {
+  test('that also finalizes its file 1.5 s late gets the delay that was last measured', async () => {
     await app.recordClip()
-    await filmATouch()
-    phone.camera.take.closeFile()
-    app = await launchApp()
-    expect((await app.readTimeline()).touchStops[0].tMs).toBe(2800)
+    await recordTouch(app, box)
+    phone.camera.capture.closeFile()
+    await advanceTime(1500)
+    phone.camera.capture.file.modifiedAt = Date.now()
+    phone.camera.capture.end()
+    await advanceTime(1000)
+    expect((await app.readTimeline()).touchCues[0].tMs).toBe(2800)
   })
 
-  test('finishes a save that it was in the middle of', async () => {
-    await filmATouch()
-    phone.failing.videoLoad = true
-    await app.stopRecording()
-    phone.failing = {}
-    app = await launchApp()
-    await expectTheBout()
+  test('that fails after the wall clock went back an hour keeps its timeline', async () => {
+    await recordTouch(app, box)
+    jest.setSystemTime(Date.now() - HOUR)
+    phone.camera.capture.fail()
+    await advanceTime(1000)
+    await expectRecordedTouch(app)
   })
 
-  test('says so when the file cannot be played, and leaves no broken item', async () => {
-    await filmATouch()
-    app = await launchApp()
-    expectNothing()
-    expect(app.getToast()).toBe('unrecoverable')
-  })
-
-  test('keeps a file that it could not judge, for the launch after', async () => {
-    await filmATouch()
-    phone.camera.take.closeFile()
-    phone.failing.videoLoad = true
-    app = await launchApp()
-    await advanceTime(21_000)
-    expect(app.getToast()).toBe('deferred')
-    phone.failing = {}
-    app = await launchApp()
-    await expectTheBout({ hitMs: 3300 })
-  })
-})
-
-describe('the video is kept when', () => {
-  test('the thumbnail fails', async () => {
-    phone.failing.thumbnail = true
-    expect(await app.recordClip()).toMatchObject({ thumbUri: null, aspectRatio: 16 / 9 })
-    expect(phone.listPaths()).toEqual([SAVED_FILES[1]])
-  })
-
-  test('its length cannot be read', async () => {
-    phone.failing.videoLoad = true
-    await app.recordClip()
-    await advanceTime(21_000)
-    expect(app.getRecordings()).toMatchObject([{ durationMs: 5000, cameraDelayMs: 700 }])
-  })
-
-  test('the player fails to load it while the app is in the background', async () => {
-    await filmATouch()
+  test('that fails in the background is saved once the player works again', async () => {
+    await recordTouch(app, box)
+    phone.camera.capture.fail()
     phone.setAppState('background')
     phone.failing.player = true
-    phone.camera.take.fail()
     await advanceTime(60_000)
     phone.failing = {}
     phone.setAppState('active')
     await advanceTime(1000)
-    await expectTheBout()
+    await expectRecordedTouch(app)
   })
 
-  test('the player fails to load it until the next launch', async () => {
-    await filmATouch()
-    phone.failing.player = true
-    phone.camera.take.fail()
-    await advanceTime(2000)
-    phone.failing = {}
-    app = await launchApp()
-    await expectTheBout()
-  })
-
-  test('the database fails for a while', async () => {
-    phone.failing.sql = /INSERT/
-    await filmATouch()
-    phone.failing = {}
+  test('that never answers has its file found', async () => {
+    phone.camera.onStop = 'closeFile'
+    await recordTouch(app, box)
     await app.stopRecording()
-    await expectTheBout()
+    await advanceTime(8000)
+    await expectRecordedTouch(app)
   })
 
-  test('the timeline cannot be written', async () => {
-    phone.failing.sql = /INSERT INTO TimelineEvent/
-    expect(await app.recordClip('SkF:4')).toMatchObject({ title: 'Strip 4' })
-    expect(app.getToast()).toBe('timelineCut')
+  test('that never answers and is still writing has its video at the next launch', async () => {
+    phone.camera.onStop = 'nothing'
+    await recordTouch(app, box)
+    await app.stopRecording()
+    await advanceTime(8000)
+    expect(app.getToast()).toBe('unplayable')
+    phone.camera.capture.file.durationMs = 8800
+    await expectRecordedTouch(await launchApp())
   })
 
-  test('nothing can be written, and the next launch takes it in', async () => {
+  test('that loses an early stop is stopped again, and leaves no empty file', async () => {
+    phone.camera.startDelayMs = 1000
+    await app.startRecording('SkF:4')
+    await app.stopRecording()
+    expect(query('SELECT id FROM Recording UNION SELECT id FROM TimelineEvent')).toEqual([])
+    expect(phone.listPaths()).toEqual([])
+    expect(app.getToast()).toBe('nothingRecorded')
+  })
+
+  test('that died long before Stop gets a typical delay', async () => {
+    await recordTouch(app, box)
+    phone.camera.capture.closeFile()
+    await advanceTime(60_000)
+    await app.stopRecording()
+    await expectRecordedTouch(app, { hitMs: 3300 })
+  })
+})
+
+describe('when database writes fail', () => {
+  beforeEach(async () => {
     phone.failing.sql = /INSERT|UPDATE/
-    await app.recordClip('SkF:4')
-    expect(app.getToast()).toBe('deferred')
+    await recordTouch(app, box)
+  })
+
+  test('a toast says so', () => {
+    expect(app.getToast()).toBe('writeFailed')
+  })
+
+  test('until before Stop, nothing is lost', async () => {
     phone.failing = {}
-    app = await launchApp()
-    expect(app.getRecordings()).toMatchObject([{ title: 'Recovered recording', durationMs: 3800 }])
-  })
-})
-
-describe('the box', () => {
-  test('is followed out of range and to a new address, and never swapped for its twin', async () => {
-    const twin = app.hall.addBox({ strip: 4, weapon: 'epee', leftScore: 11, rightScore: 9 })
-    await filmATouch()
-    box.isSilent = true
-    await advanceTime(5000)
-    twin.address = 'the twin, rotated'
-    await advanceTime(40_000)
-    Object.assign(box, { isSilent: false, address: 'rotated' })
-    await advanceTime(5000)
     await app.stopRecording()
+    await expectRecordedTouch(app)
+  })
 
-    const { boutAt } = await app.readTimeline()
-    expect([5, 15, 50, 58].map((second) => boutAt(second * 1000)?.leftScore)).toEqual([
-      4,
-      undefined,
-      undefined,
-      4,
+  test('until before a kill, nothing is lost', async () => {
+    phone.failing = {}
+    await advanceTime(1000)
+    phone.camera.capture.closeFile()
+    await expectRecordedTouch(await launchApp(), { hitMs: 3300 })
+  })
+
+  test('until after Stop, the whole recording reaches the Library without a restart', async () => {
+    await app.stopRecording()
+    expect(app.getToast()).toBe('saveDeferred')
+    await advanceTime(10_000)
+    phone.failing = {}
+    await advanceTime(4000)
+    await expectRecordedTouch(app)
+  })
+
+  test('until the next launch, the video is recovered', async () => {
+    await app.stopRecording()
+    phone.failing = {}
+    expect((await launchApp()).getRecordings()).toMatchObject([
+      { isOrphan: true, durationMs: 8800 },
     ])
-    await expectTheBout()
   })
-
-  test('is not replaced by a twin that is first heard while it is out of range', async () => {
-    await filmATouch()
-    box.isSilent = true
-    await advanceTime(20_000)
-    app.hall.addBox({ strip: 4, weapon: 'sabre', leftScore: 8, rightScore: 11 })
-    await advanceTime(4000)
-    await app.stopRecording()
-    await expectTheBout()
-  })
-
-  test('loses no light in the moment that its address changes', async () => {
-    app.startRecording('SkF:4')
-    await advanceTime(4000)
-    box.address = 'rotated'
-    app.hall.work(box, () => box.hit('left'))
-    app.hall.work(box, () => box.award('left'))
-    await advanceTime(3000)
-    await app.stopRecording()
-    await expectTheBout()
-  })
-})
-
-test('recordings still play after the documents folder moves', async () => {
-  const { videoUri, thumbUri } = await app.recordClip('SkF:4')
-  phone.moveContainer('file:///app-2')
-  app = await launchApp()
-  const { files, videos } = app.services
-  const duration = videos.readDuration(files.getUri(videoUri))
-  await advanceTime(100)
-  expect(await duration).toBe(3800)
-  expect(files.exists(thumbUri)).toBe(true)
 })

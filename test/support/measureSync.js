@@ -30,7 +30,7 @@ export async function measureSync(seed) {
 
   box.play(exchanges())
   app.hall.advertise(box.packet())
-  app.startRecording('SkF:1')
+  await app.startRecording('SkF:1')
   for (let at = 0; at < BOUT_MS; at += ADVERT_INTERVAL_MS) {
     const travelMs = random.between(0, 15)
     box.advanceTo(at)
@@ -43,8 +43,8 @@ export async function measureSync(seed) {
   }
   await app.stopRecording()
 
-  const { touchStops } = await app.readTimeline()
-  const errorsOf = (times) =>
+  const { touchCues } = await app.readTimeline()
+  const getErrors = (times) =>
     hitTimes.map((hitMs, index) => Math.abs(times[index] - (hitMs - CAMERA_DELAY_MS)))
-  return { stored: errorsOf(touchStops.map(({ tMs }) => tMs)), plain: errorsOf(arrivalTimes) }
+  return { stored: getErrors(touchCues.map(({ tMs }) => tMs)), plain: getErrors(arrivalTimes) }
 }

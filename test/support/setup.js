@@ -11,6 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('@react-native-async-storage/async-storage', () => require('../fakes/asyncStorage'))
+jest.mock('../../src/exportPage/ExportPage', () => require('../fakes/exportPage'))
 jest.mock('expo-camera', () => require('../fakes/camera'))
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }))
 jest.mock('expo-crypto', () => require('node:crypto'))
@@ -40,6 +41,7 @@ beforeAll(loadSqlite)
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-03-06T10:00:00') })
   phone.reset()
+  i18n.changeLanguage('en')
 })
 
 afterEach(() => jest.clearAllTimers())

@@ -1,33 +1,24 @@
-import { toByteArray } from 'base64-js'
 import { encodeAdvert } from '../../dev/hall/encodeAdvert'
-import { decodeAdvert } from '../../src/boxes/advert'
-import { openTimeline } from '../../src/recordings/timeline/timeline'
-import { createTimelineWriter } from '../../src/recordings/timeline/writer'
+import { createScriptedRows } from '../../dev/hall/sampleTimeline'
+import { decodePayload } from '../../src/boxes/payload'
+import { openTimeline, selectKeyRows } from '../../src/recordings'
 
 export const ON = { kind: 'onTarget' }
 export const OFF = { kind: 'offTarget' }
 export const DARK = { hitLeft: null, hitRight: null }
 
-export function score(leftScore, rightScore) {
+export function createScore(leftScore, rightScore) {
   return { leftScore, rightScore }
 }
 
 export function createReading(state) {
-  return decodeAdvert(toByteArray(encodeAdvert(state)))
+  return decodePayload(encodeAdvert(state))
 }
 
-/** The rows for a script of `[ms, changes to the box]`. Null changes are a loss of signal. */
-export function rowsOf(script) {
-  const writer = createTimelineWriter(0)
-  const state = {}
-  const rows = script.flatMap(([at, changes]) => {
-    const reading = createReading(Object.assign(state, changes))
-    writer.hear({ at, bout: changes && reading, reading })
-    return writer.take(at)
+/** Returns the timeline that the player reads for a script of `[timeMs, changes to the box]`. */
+export function createTimeline(...script) {
+  return openTimeline(selectKeyRows(createScriptedRows(script)), {
+    nudgeMs: 0,
+    durationMs: Infinity,
   })
-  return [...rows, ...writer.take()]
-}
-
-export function timelineOf(...script) {
-  return openTimeline(rowsOf(script))
 }

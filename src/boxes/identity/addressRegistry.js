@@ -22,8 +22,8 @@ import {
  * @property {(boxId: string) => boolean} isRecorded
  * @property {(boxId: string) => boolean} isSubscribed
  * @property {(box: object) => void} onSourceAssigned
- * @property {(boxId: string, trueSource: object) => void} onRetraction The adverts shown as `boxId`
- *   after the last one of `trueSource` came from another box.
+ * @property {(boxId: string, trueSource: object, wrongSource: object) => void} onRetraction
+ *   The adverts shown as `boxId` after the last one of `trueSource` came from another box.
  * @property {(boxId: string, successorId: ?string) => void} onBoxRemoved
  * @property {() => void} onIdentityChange
  */

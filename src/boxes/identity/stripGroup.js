@@ -98,11 +98,12 @@ export function removeBox(box, successorId = null) {
 
 /** Withdraws everything shown as `box` since `trueSource` was last received. */
 export function retractSource(box, trueSource) {
-  if (box.source.box === box) box.source.box = null
+  const wrongSource = box.source
+  if (wrongSource.box === box) wrongSource.box = null
   box.source = trueSource
   box.anchor = trueSource
   trueSource.box = box
-  box.group.host.onRetraction(box.id, trueSource)
+  box.group.host.onRetraction(box.id, trueSource, wrongSource)
 }
 
 export function commitAssignments(group) {

@@ -17,6 +17,7 @@ import {
  *
  * @typedef {object} BoutSegment
  * @property {number} startMs
+ * @property {number} startPeriod
  * @property {import('../bout').Bout} bout Its latest state, which is its result once it has ended.
  * @property {Point[]} points The points that stand.
  * @property {boolean} hasClockRun
@@ -39,6 +40,7 @@ const MAX_COUNTDOWN_STEP_MS = 10 * SECOND
 export function createSegment(bout, startMs) {
   return {
     startMs,
+    startPeriod: bout.period,
     bout,
     points: [],
     hasClockRun: false,

@@ -4,7 +4,16 @@ import { row, themedStyles, TOUCH_TARGET, typefaces } from '../../theme'
 import Icon from './Icon'
 
 /** A chip inside a full-size touch target. With `isSelected` set, it is a filter that toggles. */
-const Chip = ({ text, label, icon, endIcon, isSelected, isTinted = isSelected, onPress }) => {
+const Chip = ({
+  text,
+  count,
+  label,
+  icon,
+  endIcon,
+  isSelected,
+  isTinted = isSelected,
+  onPress,
+}) => {
   const styles = useStyles()
   const { colors } = useTheme()
   const color = isTinted ? colors.onPrimaryContainer : colors.onSurface
@@ -23,6 +32,11 @@ const Chip = ({ text, label, icon, endIcon, isSelected, isTinted = isSelected, o
         <Text variant="bodyMedium" numberOfLines={1} style={[styles.text, { color }]}>
           {text}
         </Text>
+        {count > 0 && (
+          <Text variant="bodySmall" style={styles.count}>
+            {count}
+          </Text>
+        )}
         {endIcon && <Icon name={endIcon} size={18} color={color} />}
       </View>
     </Pressable>
@@ -49,6 +63,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tinted: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
+  count: { color: colors.onSurfaceVariant },
   text: { ...typefaces.medium, flexShrink: 1 },
 }))
 

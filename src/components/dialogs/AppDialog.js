@@ -11,7 +11,15 @@ import { GUTTER, themedStyles } from '../../theme'
 import ActionButton from '../controls/ActionButton'
 
 /** Every dialog's frame. Its buttons stay in view, above the keyboard. Render it inside a Portal. */
-const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTypedText }) => {
+const AppDialog = ({
+  title,
+  help,
+  children,
+  closeLabel,
+  onClose,
+  action,
+  isDismissable = true,
+}) => {
   const { t } = useTranslation()
   const styles = useStyles()
   // Numeric, because on iOS Paper applies `width` and `maxWidth` to two different views.
@@ -22,7 +30,7 @@ const AppDialog = ({ title, help, children, closeLabel, onClose, action, holdsTy
       <View style={styles.aboveKeyboard}>
         <Modal
           visible
-          dismissable={!holdsTypedText}
+          dismissable={isDismissable}
           onDismiss={onClose}
           overlayAccessibilityLabel={t('common.close')}
           style={styles.modal}

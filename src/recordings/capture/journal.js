@@ -1,57 +1,78 @@
 import { getTimestampMs } from '../../clock'
-import { ensureDraft, updateRecording } from '../storage/recordingRows'
-import { appendRows } from '../storage/timelineRows'
-import { createTimelineWriter } from '../timeline/writer'
 import { logError } from '../../logger'
+import { SECOND } from '../../time'
+import { upsertDraft } from '../storage/recordingRows'
+import { replaceRows } from '../storage/timelineRows'
+import { createTimelineWriter } from '../timeline/writer'
 
-/** Keeps a draft and its timeline in the database as the bout goes, so that a crash loses neither. */
-export function openJournal({ database, feed }, draft) {
-  const startedAt = getTimestampMs()
-  const writer = createTimelineWriter(startedAt)
-  const unfollow = draft.boxId
-    ? feed.subscribe(draft.boxId, {
-        onReading: ({ timestampMs, ...update }) => writer.hear({ ...update, at: timestampMs }),
-      })
-    : null
-  let stoppedMs = null
-  let unsavedRows = []
-  let isSaved = false
-  let flushing = Promise.resolve()
+const FLUSH_INTERVAL_MS = SECOND
 
-  async function write() {
-    unsavedRows = unsavedRows.concat(
-      stoppedMs === null ? writer.take(getTimestampMs()) : writer.take(),
-    )
-    if (isSaved && unsavedRows.length === 0 && stoppedMs === null) return true
+/**
+ * Holds `draft` and its timeline in memory, and mirrors them to the database so that a crash loses
+ * neither. Lights, scores and changes to the draft are written at once, and clock ticks in batches.
+ * `onWriteError` is called for the first failed write.
+ */
+export function openJournal({ database, feed }, draft, { onBoxIdChange, onWriteError }) {
+  const startMs = getTimestampMs()
+  const writer = createTimelineWriter(startMs)
+  let unsavedFromMs = Infinity
+  let isDraftSaved = false
+  let hasWriteFailed = false
+  let pendingWrite = Promise.resolve()
+
+  async function writeChanges() {
+    unsavedFromMs = Math.min(unsavedFromMs, writer.consumeChanges())
+    if (isDraftSaved && unsavedFromMs === Infinity) return
+    isDraftSaved = true
     try {
       await database.transact(async (db) => {
-        await ensureDraft(db, draft)
-        await appendRows(db, draft.id, unsavedRows)
-        if (stoppedMs !== null) await updateRecording(db, draft.id, { stoppedMs })
+        await upsertDraft(db, draft)
+        if (unsavedFromMs < Infinity)
+          await replaceRows(db, draft.id, unsavedFromMs, writer.getRows(unsavedFromMs))
       })
-      unsavedRows = []
-      isSaved = true
+      unsavedFromMs = Infinity
     } catch (error) {
-      logError('Writing the timeline', error)
-      isSaved = false
+      if (hasWriteFailed) logError('Writing the timeline again', error)
+      else onWriteError(error)
+      hasWriteFailed = true
+      isDraftSaved = false
     }
-    return isSaved
   }
 
-  /** Writes a batch. Resolves to false if that failed, and the next batch tries its rows again. */
-  function flush() {
-    flushing = flushing.then(write)
-    return flushing
+  function flushChanges() {
+    pendingWrite = pendingWrite.then(writeChanges)
+    return pendingWrite
   }
 
-  /** Ends the timeline now, and returns how long after the start that is. */
-  function close() {
-    unfollow?.()
-    stoppedMs = Math.round(getTimestampMs() - startedAt)
-    flush()
-    return stoppedMs
+  function updateDraft(changes) {
+    Object.assign(draft, changes)
+    isDraftSaved = false
+    return flushChanges()
   }
 
-  flush()
-  return { flush, close }
+  const subscriber = {
+    onIdChange: onBoxIdChange,
+    onReading(update) {
+      if (writer.addUpdate(update)) flushChanges()
+    },
+    onRetraction(sinceMs) {
+      writer.retractAfter(sinceMs)
+      flushChanges()
+    },
+  }
+  const unsubscribe = draft.boxId ? feed.subscribe(draft.boxId, subscriber) : null
+  const flushTimer = setInterval(flushChanges, FLUSH_INTERVAL_MS)
+  flushChanges()
+
+  return {
+    updateDraft,
+    getRows: writer.getRows,
+    getElapsedMs: () => Math.round(getTimestampMs() - startMs),
+    waitForWrites: () => pendingWrite,
+
+    close() {
+      unsubscribe?.()
+      clearInterval(flushTimer)
+    },
+  }
 }

@@ -1,91 +1,117 @@
+import { getTimestampMs } from '../../clock'
+import { logError } from '../../logger'
 import { SECOND } from '../../time'
-import { judgeFreeSpace } from '../freeSpace'
-import { completeDraft, erase, findCameraFile, keepVideo } from '../saving'
-import { openJournal } from './journal'
-import { startTake } from './take'
-import { createErrorLogger, logError } from '../../logger'
+import { getUsableBytes } from '../freeSpace'
+import { isPlayable } from '../recording'
+import { startCaptureSession } from './captureSession'
+import { createRecorderMachine, isCapturing } from './recorderMachine'
 
-// A capture of at least this duration contains frames, even if the player fails to load its file.
-const NON_EMPTY_CAPTURE_MS = 3 * SECOND
+const STOP_ENABLED_AFTER_MS = SECOND
+const FREE_SPACE_INTERVAL_MS = SECOND
+const SAVE_RETRY_INTERVAL_MS = 3 * SECOND
 
-/** Resolves to the draft's `{ durationMs, stoppedMs }`, or to null if the video is unplayable. */
-async function measureVideoTiming({ files, videos }, { videoUri, stoppedMs }, hasCameraSucceeded) {
-  const durationMs = await videos
-    .readDuration(files.getUri(videoUri))
-    .catch(createErrorLogger('Reading the duration', 0))
-  if (durationMs) return { durationMs, stoppedMs }
-  if (!hasCameraSucceeded || stoppedMs < NON_EMPTY_CAPTURE_MS) return null
-  // With `stoppedMs` as the fallback duration, their difference is not the camera delay.
-  return { durationMs: stoppedMs, stoppedMs: null }
-}
+/**
+ * Owns the recorder's state machine, and runs its effects.
+ *
+ * @param {object} services `camera`, `lifeCycle`, and what `startCaptureSession` needs.
+ * @param {object} host
+ * @param {(boxId: ?string) => ?string} host.getStripLabel
+ * @param {(boxId: ?string) => ?number} host.getTargetScore
+ * @param {(recording: object) => void} host.onSaved
+ * @param {(message: string) => void} host.onMessage
+ * @param {(context: string, error: Error, message: string) => void} host.onError
+ */
+export function createRecorder(services, host) {
+  const { camera, files, lifeCycle } = services
+  const machine = createRecorderMachine()
+  const { sendEvent, getState } = machine
+  let session = null
+  let stopReason = null
 
-async function save(storage, draft, journal, { uri, isHung }) {
-  const cameraUri = uri ?? findCameraFile(storage, draft)
-  const videoUri = cameraUri && (await keepVideo(storage, draft.id, cameraUri))
-  const hasWholeTimeline = await journal.flush()
-  const timing =
-    videoUri && (await measureVideoTiming(storage, { ...draft, videoUri }, Boolean(uri)))
-
-  if (timing) {
-    const recording = await completeDraft(storage, { ...draft, videoUri, ...timing })
-    return { recording, problem: hasWholeTimeline ? null : 'timelineCut' }
+  /** `reason` is the message to show, or null when the user chose to stop. */
+  function stopRecording(reason = null) {
+    if (!sendEvent('captureEnded')) return
+    stopReason = reason
+    session.stop()
   }
-  // The camera may still finalize the file, so recovery retries it at the next launch.
-  const mayContainFrames = isHung || draft.stoppedMs >= NON_EMPTY_CAPTURE_MS
-  if (videoUri && mayContainFrames) return { recording: null, problem: 'deferred' }
-  await erase(storage, draft.id).catch(createErrorLogger('Erasing an empty draft'))
-  return { recording: null, problem: 'nothingFilmed' }
-}
 
-/** Films one recording at a time into the library. */
-export function createRecorder({ feed, ...storage }) {
-  let stopFilming = null
+  async function checkFreeSpace() {
+    const freeBytes = await files.getFreeBytes()
+    sendEvent('freeSpaceMeasured', freeBytes)
+    const isFull = getUsableBytes(freeBytes) < 0
+    if (isFull) stopRecording('storageFull')
+    return isFull
+  }
 
-  const getFreeSpace = async () => judgeFreeSpace(await storage.files.getFreeBytes())
-
-  /**
-   * Resolves, once filming has ended and the result is stored, to `{ recording, problem }`.
-   * Either can be null. It never rejects.
-   */
-  async function record({ camera, details, onSaving }) {
-    const draft = { ...details, id: storage.createId(), startedAt: new Date().toISOString() }
-    const journal = openJournal({ database: storage.database, feed }, draft)
-    const take = startTake(camera)
-    let earlyEnd = null
-
-    const heartbeat = setInterval(async () => {
-      journal.flush()
-      const { canGoOn } = await getFreeSpace()
-      if (!canGoOn) stopFilming?.('storageFull')
-    }, SECOND)
-
-    function wrapUp(reason) {
-      stopFilming = null
-      earlyEnd = reason
-      draft.stoppedMs = journal.close()
-      clearInterval(heartbeat)
-      onSaving()
-    }
-
-    stopFilming = (reason) => {
-      take.stop()
-      wrapUp(reason)
-    }
-
-    const ending = await take.ended
-    if (stopFilming) {
-      wrapUp('interrupted')
-      const { canGoOn } = await getFreeSpace()
-      if (!canGoOn) earlyEnd = 'storageFull'
-    }
+  /** Retries in the background until the save works. Resolves after the first attempt. */
+  async function saveWithRetries(save, isRetry = false) {
     try {
-      const { recording, problem } = await save(storage, draft, journal, ending)
-      return { recording, problem: problem ?? earlyEnd }
+      const recording = await save()
+      if (recording) host.onSaved(recording)
+      const successMessage = isRetry ? 'recovered' : stopReason
+      const failureMessage = recording ? 'unplayable' : 'nothingRecorded'
+      const message = recording && isPlayable(recording) ? successMessage : failureMessage
+      if (message) host.onMessage(message)
+      return recording
     } catch (error) {
-      logError('Saving a recording', error)
-      return { recording: null, problem: 'deferred' }
+      if (isRetry) logError('Saving a recording again', error)
+      else host.onError('Saving a recording', error, 'saveDeferred')
+      setTimeout(() => saveWithRetries(save, true), SAVE_RETRY_INTERVAL_MS)
+      return null
     }
   }
 
-  return { record, getFreeSpace, stop: (reason = null) => stopFilming?.(reason) }
+  function handleBoxIdChange(boxId) {
+    sendEvent('boxIdChanged', { boxId })
+    session.updateDraft({ boxId, stripLabel: host.getStripLabel(boxId) })
+  }
+
+  async function startRecording(cameraHandle, aspectRatio) {
+    if (!sendEvent('startPressed', getTimestampMs())) return
+    const { boxId, swapped } = getState()
+    const details = { boxId, stripLabel: host.getStripLabel(boxId), swapped, aspectRatio }
+    session = startCaptureSession(services, cameraHandle, details, {
+      onBoxIdChange: handleBoxIdChange,
+      onWriteError: (error) => host.onError('Writing the timeline', error, 'writeFailed'),
+    })
+    const { waitForCamera, save } = session
+    const stopTimer = setTimeout(() => sendEvent('stopEnabled'), STOP_ENABLED_AFTER_MS)
+
+    await waitForCamera()
+    clearTimeout(stopTimer)
+    const hasEndedByItself = sendEvent('captureEnded')
+    if (hasEndedByItself) stopReason = (await checkFreeSpace()) ? 'storageFull' : 'interrupted'
+    const targetScore = host.getTargetScore(getState().boxId)
+    const recording = await saveWithRetries(() => save(targetScore))
+    sendEvent('saveEnded', recording?.id ?? null)
+  }
+
+  function handleForegroundChange(isInForeground) {
+    if (isInForeground) sendEvent('appResumed')
+    else if (camera.mustStopInBackground()) stopRecording('interrupted')
+  }
+
+  return {
+    ...machine,
+    startRecording,
+    stopRecording,
+
+    /** Without a `setup`, the box, zoom and sides stay as they were. Returns the close function. */
+    openScreen(setup) {
+      sendEvent('screenOpened', setup)
+      checkFreeSpace()
+      const timer = setInterval(checkFreeSpace, FREE_SPACE_INTERVAL_MS)
+      const unsubscribe = lifeCycle.onForegroundChange(handleForegroundChange)
+      return () => {
+        clearInterval(timer)
+        unsubscribe()
+        stopRecording('interrupted')
+      }
+    },
+
+    swapSides() {
+      sendEvent('sidesSwapped')
+      if (isCapturing(getState())) session.updateDraft({ swapped: getState().swapped })
+    },
+  }
 }

@@ -1,100 +1,123 @@
 import { createEmitter } from '../../emitter'
-import { getTimestampMs } from '../../clock'
 import { SECOND } from '../../time'
+import { getHitMs, getLeadInMs, getLoopRange, isNearCue } from './cueNavigation'
 
 export const SPEEDS = [1, 0.5, 0.25]
 
 const FRAME_MS = SECOND / 30
-const TIME_UPDATE_INTERVAL_S = 1 / 60
-const SEEK_TIMEOUT_MS = 2 * SECOND
 
-/** Drives an expo-video player, and knows its position without ever asking it, which can block. */
-export function createPlayback(player, durationMs) {
+/**
+ * @typedef {object} PlaybackState
+ * @property {number} positionMs The target of a seek counts at once, so that quick presses add up.
+ * @property {boolean} isPlaying
+ * @property {number} speed
+ * @property {boolean} hasFailed
+ * @property {?object} selectedCue The cue that the user went to, while the position is near it.
+ * @property {boolean} isLooping Playback repeats around `selectedCue`.
+ */
+
+/** Holds a review's PlaybackState, and drives a device's Player from it. */
+export function createPlayback(durationMs) {
   const changes = createEmitter()
-  let state = { positionMs: 0, isPlaying: false, speed: 1, hasFailed: false }
-  let soughtAt = null
+  let state = {
+    positionMs: 0,
+    isPlaying: false,
+    speed: 1,
+    hasFailed: false,
+    selectedCue: null,
+    isLooping: false,
+  }
+  let player = null
+  let wasPlayingBeforeScrub = false
 
-  function set(fields) {
+  function setState(fields) {
     state = { ...state, ...fields }
+    if (state.selectedCue && !isNearCue(state.selectedCue, state.positionMs)) {
+      state = { ...state, selectedCue: null, isLooping: false }
+    }
     changes.emit()
   }
 
-  // Seeks are asynchronous. Until one lands, its target is the position, so quick presses add up.
-  function isStale(reportedMs) {
-    if (soughtAt === null) return false
-    const sinceMs = getTimestampMs() - soughtAt
-    const aheadMs = reportedMs - state.positionMs
-    const hasLanded = aheadMs > -1 && aheadMs <= sinceMs * state.speed + FRAME_MS
-    return !state.isPlaying || !(hasLanded || sinceMs > SEEK_TIMEOUT_MS)
+  function seekTo(targetMs, otherFields) {
+    const positionMs = Math.min(Math.max(targetMs, 0), durationMs)
+    player?.seekTo(positionMs)
+    setState({ positionMs, ...otherFields })
   }
 
-  function onTimeUpdate({ currentTime }) {
-    const positionMs = Math.min(currentTime * SECOND, durationMs)
-    if (isStale(positionMs)) return
-    soughtAt = null
-    if (positionMs !== state.positionMs) set({ positionMs })
+  function playVideo() {
+    if (state.positionMs >= durationMs - FRAME_MS) seekTo(0)
+    player?.play(state.speed)
+    setState({ isPlaying: true })
   }
 
-  function onPlayingChange({ isPlaying }) {
-    // Android also reports a pause while it buffers after a seek.
-    if (isPlaying || player.status !== 'loading') set({ isPlaying })
+  function pauseVideo() {
+    player?.pause()
+    setState({ isPlaying: false })
   }
 
-  function seek(ms) {
-    const positionMs = Math.min(Math.max(ms, 0), durationMs)
-    soughtAt = getTimestampMs()
-    player.currentTime = positionMs / SECOND
-    set({ positionMs })
-  }
-
-  function play() {
-    if (state.positionMs >= durationMs - FRAME_MS) seek(0)
-    player.playbackRate = state.speed
-    player.play()
-    set({ isPlaying: true })
-  }
-
-  function pause() {
-    player.pause()
-    set({ isPlaying: false })
+  function restartLoop() {
+    seekTo(getLoopRange(state.selectedCue).startMs)
   }
 
   return {
     getState: () => state,
     subscribe: changes.subscribe,
-    seek,
-    play,
-    pause,
+    seekTo,
+    playVideo,
+    pauseVideo,
 
-    stepFrames(count) {
-      pause()
-      seek(state.positionMs + count * FRAME_MS)
+    /** Takes the Player, or null once it is released. */
+    attachPlayer(newPlayer) {
+      player = newPlayer
+    },
+
+    handlePlayerEvent({ hasEnded, ...fields }) {
+      if (hasEnded && state.isLooping) {
+        restartLoop()
+        playVideo()
+      } else if (hasEnded) {
+        setState({ isPlaying: false, positionMs: durationMs })
+      } else if (state.isLooping && fields.positionMs >= getLoopRange(state.selectedCue).endMs) {
+        restartLoop()
+      } else {
+        setState(fields)
+      }
+    },
+
+    goToCue: (cue) => seekTo(getLeadInMs(cue.tMs), { selectedCue: cue, isLooping: false }),
+
+    goToHit(cue) {
+      pauseVideo()
+      seekTo(getHitMs(cue), { selectedCue: cue })
+    },
+
+    toggleLoop(cue) {
+      if (state.isLooping && state.selectedCue === cue) return setState({ isLooping: false })
+      seekTo(getLoopRange(cue).startMs, { selectedCue: cue, isLooping: true })
+      playVideo()
+    },
+
+    clearSelection: () => setState({ selectedCue: null, isLooping: false }),
+
+    stepFrames(frameCount) {
+      pauseVideo()
+      seekTo(state.positionMs + frameCount * FRAME_MS)
     },
 
     setSpeed(speed) {
-      // Setting the rate would start a paused iOS player, so it waits for play.
-      if (state.isPlaying) player.playbackRate = speed
-      set({ speed })
+      if (state.isPlaying) player?.play(speed)
+      setState({ speed })
     },
 
-    /** Listens until the returned function is called, which must be before the player's release. */
-    connect() {
-      const subscriptions = [
-        player.addListener('timeUpdate', onTimeUpdate),
-        player.addListener('playingChange', onPlayingChange),
-        player.addListener('playToEnd', () => {
-          // Without the pause, Android would play on from wherever the next seek goes.
-          pause()
-          set({ positionMs: durationMs })
-        }),
-        player.addListener('statusChange', ({ status }) => set({ hasFailed: status === 'error' })),
-      ]
-      player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_S
-      set({ hasFailed: player.status === 'error' })
-      return () => {
-        player.timeUpdateEventInterval = 0
-        subscriptions.forEach((subscription) => subscription.remove())
-      }
+    startScrubbing() {
+      wasPlayingBeforeScrub = state.isPlaying
+      pauseVideo()
+      player?.setScrubbing(true)
+    },
+
+    endScrubbing() {
+      player?.setScrubbing(false)
+      if (wasPlayingBeforeScrub && state.positionMs < durationMs) playVideo()
     },
   }
 }

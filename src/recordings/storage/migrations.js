@@ -41,4 +41,30 @@ export const MIGRATIONS = [
     tagId INTEGER NOT NULL REFERENCES Tag (id) ON DELETE CASCADE,
     PRIMARY KEY (recordingId, tagId)
   );`,
+
+  // Version 1 stored default titles and strip names in the language of the day.
+  `ALTER TABLE Recording ADD COLUMN leftName TEXT;
+  ALTER TABLE Recording ADD COLUMN rightName TEXT;
+  ALTER TABLE Recording ADD COLUMN isScorePartial INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE Recording ADD COLUMN isOrphan INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE Recording ADD COLUMN earlierCameraFiles TEXT NOT NULL DEFAULT '[]';
+
+  UPDATE Recording SET isOrphan = 1
+  WHERE boxId IS NULL AND title IN ('Recovered recording', 'Vidéo récupérée');
+  UPDATE Recording SET title = ''
+  WHERE isOrphan OR title = stripLabel OR (boxId IS NULL AND title IN ('Recording', 'Vidéo'));
+  UPDATE Recording SET stripLabel = NULL
+  WHERE iif(
+    boxId LIKE 'SkF:%',
+    stripLabel IN ('Strip ' || (substr(boxId, 5) + 0), 'Piste ' || (substr(boxId, 5) + 0)),
+    stripLabel IN ('Unlabelled', 'Sans nom')
+  );
+
+  DROP INDEX TimelineEventByRecording;
+  CREATE INDEX TimelineEventByTime ON TimelineEvent (recordingId, tMs);
+
+  CREATE TABLE TimelineSummary (
+    recordingId TEXT PRIMARY KEY NOT NULL REFERENCES Recording (id) ON DELETE CASCADE,
+    keyRows TEXT NOT NULL
+  );`,
 ]

@@ -1,27 +1,54 @@
-// Column names come from the code's own objects. Whatever a user typed goes in as a parameter.
+// Column names come from the code's own objects. Whatever a user typed is passed as a parameter.
 
 const SELECT_RECORDINGS = `
   SELECT *, (SELECT json_group_array(tagId) FROM RecordingTag WHERE recordingId = id) AS tagIds
   FROM Recording`
 
-function fromRow(row) {
-  return { ...row, swapped: Boolean(row.swapped), tagIds: JSON.parse(row.tagIds) }
+const DRAFT_DEFAULTS = {
+  boxId: null,
+  stripLabel: null,
+  title: '',
+  aspectRatio: 16 / 9,
+  swapped: false,
+  stoppedMs: null,
+  isOrphan: false,
+  earlierCameraFiles: [],
+}
+const DRAFT_COLUMNS = ['id', 'startedAt', ...Object.keys(DRAFT_DEFAULTS)]
+
+function parseRow(row) {
+  return {
+    ...row,
+    swapped: Boolean(row.swapped),
+    isScorePartial: Boolean(row.isScorePartial),
+    isOrphan: Boolean(row.isOrphan),
+    earlierCameraFiles: JSON.parse(row.earlierCameraFiles),
+    tagIds: JSON.parse(row.tagIds),
+  }
 }
 
+/** Resolves to every row, the last inserted first. */
 export async function readRecordings(db) {
-  return (await db.getAllAsync(`${SELECT_RECORDINGS} ORDER BY startedAt DESC`)).map(fromRow)
+  return (await db.getAllAsync(`${SELECT_RECORDINGS} ORDER BY rowid DESC`)).map(parseRow)
 }
 
 export async function readRecording(db, id) {
-  return fromRow(await db.getFirstAsync(`${SELECT_RECORDINGS} WHERE id = ?`, [id]))
+  return parseRow(await db.getFirstAsync(`${SELECT_RECORDINGS} WHERE id = ?`, [id]))
+}
+
+/** `fields` must include `id` and `startedAt`. */
+export function createDraft(fields) {
+  return { ...DRAFT_DEFAULTS, status: 'draft', ...fields }
 }
 
 /** Safe to repeat, so that a recording whose first write failed can still be saved. */
-export function ensureDraft(db, { id, boxId, stripLabel, title, startedAt, aspectRatio, swapped }) {
+export function upsertDraft(db, draft) {
+  const row = { ...draft, earlierCameraFiles: JSON.stringify(draft.earlierCameraFiles) }
+  const updates = DRAFT_COLUMNS.slice(1).map((column) => `${column} = excluded.${column}`)
   return db.runAsync(
-    `INSERT INTO Recording (id, boxId, stripLabel, title, startedAt, aspectRatio, swapped)
-     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO NOTHING`,
-    [id, boxId, stripLabel, title, startedAt, aspectRatio, swapped],
+    `INSERT INTO Recording (${DRAFT_COLUMNS.join()}) VALUES (${DRAFT_COLUMNS.map(() => '?').join()})
+     ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
+    DRAFT_COLUMNS.map((column) => row[column]),
   )
 }
 
@@ -31,14 +58,16 @@ export function updateRecording(db, id, changes) {
   return db.runAsync(`UPDATE Recording SET ${assignments.join(', ')} WHERE id = ?`, values)
 }
 
-/** Takes the timeline and the tag links with it. */
+/** Also deletes its timeline and its tag links. */
 export function deleteRecording(db, id) {
   return db.runAsync('DELETE FROM Recording WHERE id = ?', [id])
 }
 
+/** Resolves to the latest camera delay that was measured, not estimated, or to null. */
 export async function readLastCameraDelay(db) {
   const row = await db.getFirstAsync(
-    `SELECT cameraDelayMs FROM Recording WHERE status = 'ready' ORDER BY startedAt DESC LIMIT 1`,
+    `SELECT cameraDelayMs FROM Recording WHERE cameraDelayMs = max(stoppedMs - durationMs, 0)
+     ORDER BY rowid DESC LIMIT 1`,
   )
   return row?.cameraDelayMs ?? null
 }

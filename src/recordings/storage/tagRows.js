@@ -3,24 +3,30 @@ import { foldText, normalizeText } from '../../text'
 export const MAX_TAG_LENGTH = 24
 
 export function readTags(db) {
-  return db.getAllAsync('SELECT id, name, foldedName FROM Tag ORDER BY foldedName')
+  return db.getAllAsync('SELECT * FROM Tag')
 }
 
-/** Reuses the tag whose name differs only in case, accents or spaces. */
-export async function linkTag(db, recordingId, name) {
+/** Resolves to the tag. It reuses one whose name differs only in case, accents or spaces. */
+export async function linkTag(db, recordingIds, name) {
+  const foldedName = foldText(name)
   await db.runAsync('INSERT OR IGNORE INTO Tag (name, foldedName) VALUES (?, ?)', [
     normalizeText(name),
-    foldText(name),
+    foldedName,
   ])
+  const tag = await db.getFirstAsync('SELECT * FROM Tag WHERE foldedName = ?', [foldedName])
   await db.runAsync(
-    'INSERT OR IGNORE INTO RecordingTag SELECT ?, id FROM Tag WHERE foldedName = ?',
-    [recordingId, foldText(name)],
+    `INSERT OR IGNORE INTO RecordingTag
+     SELECT id, ? FROM Recording WHERE id IN (SELECT value FROM json_each(?))`,
+    [tag.id, JSON.stringify(recordingIds)],
   )
+  return tag
 }
 
 export function unlinkTag(db, recordingId, tagId) {
-  const link = [recordingId, tagId]
-  return db.runAsync('DELETE FROM RecordingTag WHERE recordingId = ? AND tagId = ?', link)
+  return db.runAsync('DELETE FROM RecordingTag WHERE recordingId = ? AND tagId = ?', [
+    recordingId,
+    tagId,
+  ])
 }
 
 export function deleteTag(db, tagId) {

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal'
 const NO_CARDS = { yellow: false, red: 0, black: false, pCard: null }
 
 // Part of the stored format: a field with this value is left out of a row. Never change one.
-const UNSAID = {
+const DEFAULT_FIELDS = {
   isPool: false,
   highlight: null,
   lights: { leftOn: false, leftOff: false, rightOn: false, rightOff: false },
@@ -27,11 +27,11 @@ const UNSAID = {
 
 /** A bout as a row's JSON. No signal is stored as `null`. */
 export function packState(bout) {
-  const isSaid = ([field, value]) => !isEqual(value, UNSAID[field])
-  return JSON.stringify(bout && Object.fromEntries(Object.entries(bout).filter(isSaid)))
+  const differsFromDefault = ([field, value]) => !isEqual(value, DEFAULT_FIELDS[field])
+  return JSON.stringify(bout && Object.fromEntries(Object.entries(bout).filter(differsFromDefault)))
 }
 
 export function unpackState(json) {
-  const said = JSON.parse(json)
-  return said && { ...UNSAID, ...said }
+  const storedFields = JSON.parse(json)
+  return storedFields && { ...DEFAULT_FIELDS, ...storedFields }
 }

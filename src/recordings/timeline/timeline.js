@@ -1,43 +1,38 @@
-import { findPointStops } from './points'
-import { getFilmedResult, keepScoresheets } from './scoresheets'
+import { analyseReadings } from '../../boxes'
+import { findPointCues } from './pointCues'
+import { createBoutLookup } from './rows'
+import { findSections } from './sections'
 import { unpackState } from './storedState'
-import { findTouchStops } from './touches'
+import { findTouchCues } from './touchCues'
 
-/** In a list sorted by time, the index of the last item at or before `ms`, or -1. */
-export function lastIndexAt(items, ms) {
-  let low = 0
-  let high = items.length
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if (items[middle].tMs <= ms) low = middle + 1
-    else high = middle
-  }
-  return low - 1
+/**
+ * A position in a recording that a review jumps to.
+ *
+ * @typedef {object} Cue
+ * @property {number} tMs In the video's time.
+ * @property {{ side: string, kind: string, tMs: number }[]} touches One marker each.
+ * @property {{ leftScore: number, rightScore: number }} score
+ * @property {import('./pointCues').Call} [call] Set for a point, and for the light that earned one.
+ */
+
+/** Returns the bout model's events and segments for stored rows. */
+export function analyseRows(rows, toVideoMs = (tMs) => tMs) {
+  return analyseReadings(
+    rows.map(([tMs, , state]) => ({ timestampMs: toVideoMs(tMs), bout: unpackState(state) })),
+  )
 }
 
-/** Reads stored rows. A row's state is parsed only when something needs it. */
-export function openTimeline(storedRows) {
-  const rows = storedRows.map(([tMs, isTouch, state]) => ({ tMs, isTouch, state, bout: null }))
-  const boutOf = (row) => (row ? (row.bout ??= unpackState(row.state)) : null)
-
-  const heard = rows.filter((row) => row.state !== 'null')
-  const changes = []
-  heard.forEach((row, index) => {
-    if (!row.isTouch || index === 0) return
-    changes.push({
-      tMs: row.tMs,
-      rowIndex: index,
-      before: boutOf(heard[index - 1]),
-      after: boutOf(row),
-    })
-  })
-  const sheets = keepScoresheets(boutOf(heard[0]), changes)
-
+/** Reads a recording's rows, or only its key rows. All times include its sync offset. */
+export function openTimeline(rows, { nudgeMs, durationMs }) {
+  const { events, segments } = analyseRows(rows, (tMs) =>
+    Math.min(Math.max(tMs + nudgeMs, 0), durationMs),
+  )
+  const getBoutAt = createBoutLookup(rows, nudgeMs)
+  const pointCues = findPointCues(events, segments)
   return {
-    /** The bout at a time, or null while there was no signal. */
-    boutAt: (ms) => boutOf(rows[Math.max(lastIndexAt(rows, ms), 0)]),
-    touchStops: findTouchStops(changes),
-    pointStops: findPointStops(sheets, changes),
-    result: getFilmedResult(sheets, heard.length),
+    getBoutAt,
+    pointCues,
+    touchCues: findTouchCues(events, pointCues),
+    sections: findSections(events, segments),
   }
 }

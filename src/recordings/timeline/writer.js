@@ -1,73 +1,127 @@
 import isEqual from 'fast-deep-equal'
-import { FIELDS, MAX_HIT_MS, getRisenLight, SIDES } from '../../boxes'
+import {
+  ACTION_DURATION_MS,
+  FIELDS,
+  findNewLight,
+  getChangedScoreSide,
+  getLight,
+  SIDES,
+} from '../../boxes'
 import { SECOND } from '../../time'
+import { findLastIndexAt } from './rows'
 import { packState } from './storedState'
-import { touchesBetween } from './touches'
 
-const MAX_ROWS_A_SECOND = 10
+const MAX_ROWS_PER_SECOND = 10
+// When a second is full, a row of the lowest priority is dropped.
+const PRIORITY = { tick: 0, change: 1, touch: 2, signal: 3 }
 
-function withLightOf(source, side, bout) {
+function setLight(bout, side, light) {
   const { on, off } = FIELDS[side]
-  return { ...bout, lights: { ...bout.lights, [on]: source.lights[on], [off]: source.lights[off] } }
+  return {
+    ...bout,
+    lights: { ...bout.lights, [on]: light === 'onTarget', [off]: light === 'offTarget' },
+  }
 }
 
-/**
- * Turns a box's changes into timeline rows, at most ten in any second. Lights, scores and the
- * signal are vital and keep their exact times; the rest, mostly clock ticks, gives way to them.
- */
-export function createTimelineWriter(startedAt) {
-  let rows = []
-  let lastHeardBout = null
+/** Turns a box's readings into timeline rows: at most ten in any second, each at its exact time. */
+export function createTimelineWriter(startMs) {
+  const rows = []
+  const lastHitMs = { left: -Infinity, right: -Infinity }
+  let previousUpdate = null
+  let changedFromMs = Infinity
 
-  const canGiveWay = (row) => row && !row.isVital && !row.isTaken
-
-  /** Of the last second's rows, drops the one that leaves the smallest hole. */
-  function dropSpareRow(nextMs) {
-    const holeAt = (index) => (rows[index + 1]?.tMs ?? nextMs) - rows[index - 1].tMs
-    const [spare] = [...rows.keys()]
-      .slice(-MAX_ROWS_A_SECOND)
-      .filter((index) => canGiveWay(rows[index]))
-      .sort((a, b) => holeAt(a) - holeAt(b))
-    if (spare !== undefined) rows.splice(spare, 1)
+  function removeRows(index, count) {
+    changedFromMs = Math.min(changedFromMs, rows[index]?.tMs ?? Infinity)
+    rows.splice(index, count)
   }
 
-  function earliestSlot() {
-    return Math.max(rows.at(-1)?.tMs ?? 0, (rows.at(-MAX_ROWS_A_SECOND)?.tMs ?? -SECOND) + SECOND)
+  /** Among the rows of equal priority, drops the one that leaves the shortest interval. */
+  function dropLeastImportantRow() {
+    const getIntervalMs = (index) => rows[index + 1].tMs - rows[index - 1].tMs
+    const indexes = Array.from(
+      { length: MAX_ROWS_PER_SECOND },
+      (_, offset) => rows.length - 2 - offset,
+    )
+    const [index] = indexes
+      .filter((candidate) => candidate > 0)
+      .sort((a, b) => rows[a].priority - rows[b].priority || getIntervalMs(a) - getIntervalMs(b))
+    removeRows(index, 1)
   }
 
-  function add(at, bout) {
-    const previous = rows.at(-1)
-    if (previous && isEqual(previous.bout, bout)) return
-    const isTouch = Boolean(bout && lastHeardBout && touchesBetween(lastHeardBout, bout).length)
-    const isVital = isTouch || !previous || !isEqual(previous.bout?.lights, bout?.lights)
-    lastHeardBout = bout ?? lastHeardBout
+  function addRow(timestampMs, bout, priority) {
+    if (rows.length > 0 && isEqual(rows.at(-1).bout, bout)) return
+    const requestedMs = Math.round(timestampMs - startMs)
+    while (rows.at(-1)?.priority === PRIORITY.tick && rows.at(-1).tMs >= requestedMs)
+      removeRows(rows.length - 1, 1)
 
-    const tMs = Math.round(at - startedAt)
-    while (canGiveWay(rows.at(-1)) && rows.at(-1).tMs >= tMs) rows.pop()
-    if (tMs < earliestSlot()) dropSpareRow(tMs)
-    rows.push({ tMs: Math.max(tMs, earliestSlot()), bout, isTouch, isVital, isTaken: false })
+    const tMs = Math.max(requestedMs, rows.at(-1)?.tMs ?? 0)
+    rows.push({ tMs, bout, priority })
+    changedFromMs = Math.min(changedFromMs, tMs)
+    if (rows.at(-1 - MAX_ROWS_PER_SECOND)?.tMs > tMs - SECOND) dropLeastImportantRow()
+  }
+
+  /** Dates each new light back by its age, which stays true through lost packets. */
+  function addLights({ timestampMs, reading }) {
+    const elapsedMs = timestampMs - previousUpdate.timestampMs
+    const hits = SIDES.filter((side) =>
+      findNewLight(previousUpdate.reading, reading, side, elapsedMs),
+    )
+      .map((side) => ({ side, hitMs: timestampMs - reading[FIELDS[side].hit].ms }))
+      .sort((a, b) => a.hitMs - b.hitMs)
+
+    for (const { side, hitMs } of hits) {
+      const isRepeat = hitMs - lastHitMs[side] < ACTION_DURATION_MS
+      lastHitMs[side] = hitMs
+      addRow(hitMs - 1, setLight(rows.at(-1).bout, side, null), PRIORITY.change)
+      addRow(
+        hitMs,
+        setLight(rows.at(-1).bout, side, getLight(reading, side)),
+        isRepeat ? PRIORITY.change : PRIORITY.touch,
+      )
+    }
+  }
+
+  function getPriority(previousBout, bout) {
+    if (!previousBout || !bout) return PRIORITY.signal
+    if (getChangedScoreSide(previousBout, bout)) return PRIORITY.touch
+    return isEqual(previousBout.lights, bout.lights) ? PRIORITY.tick : PRIORITY.change
   }
 
   return {
-    /** Takes a change from the feed. A light goes in at the moment of its hit. */
-    hear({ at, bout, reading }) {
-      if (bout && lastHeardBout) {
-        SIDES.filter((side) => getRisenLight(lastHeardBout, bout, side))
-          .map((side) => ({ side, hitAt: at - reading[FIELDS[side].hit].ms }))
-          .sort((a, b) => a.hitAt - b.hitAt)
-          .forEach(({ side, hitAt }) => add(hitAt, withLightOf(bout, side, lastHeardBout)))
-      }
-      add(at, bout)
+    /** Takes an update from the feed. Returns true if a light, a score or the signal changed. */
+    addUpdate(update) {
+      const { timestampMs, bout, reading } = update
+      const previousBout = rows.at(-1)?.bout
+      const isNewReading = reading !== previousUpdate?.reading
+      const previousHitMs = { ...lastHitMs }
+      if (bout && previousBout && isNewReading) addLights(update)
+      if (isNewReading) previousUpdate = update
+
+      addRow(timestampMs, bout, getPriority(rows.at(-1)?.bout, bout))
+      return getPriority(previousBout, bout) > PRIORITY.tick || !isEqual(previousHitMs, lastHitMs)
     },
 
-    /** Hands over, once, the rows that no light heard after `at` could be dated before. */
-    take(at = Infinity) {
-      const ripe = rows.filter((row) => !row.isTaken && row.tMs < at - startedAt - MAX_HIT_MS)
-      ripe.forEach((row) => (row.isTaken = true))
-      rows = rows.filter(
-        (row, index) => !row.isTaken || index >= rows.length - 2 * MAX_ROWS_A_SECOND,
-      )
-      return ripe.map(({ tMs, isTouch, bout }) => [tMs, Number(isTouch), packState(bout)])
+    /** Replaces everything after `timestampMs` with no signal. */
+    retractAfter(timestampMs) {
+      removeRows(findLastIndexAt(rows, Math.round(timestampMs - startMs)) + 1, Infinity)
+      addRow(timestampMs + 1, null, PRIORITY.signal)
     },
+
+    /** Returns the time of the earliest row that changed since the last call, or Infinity. */
+    consumeChanges() {
+      const fromMs = changedFromMs
+      changedFromMs = Infinity
+      return fromMs
+    },
+
+    /** Returns the rows at or after `fromMs`, in their stored form. */
+    getRows: (fromMs = 0) =>
+      rows
+        .slice(findLastIndexAt(rows, fromMs - 1) + 1)
+        .map(({ tMs, priority, bout }) => [
+          tMs,
+          Number(priority === PRIORITY.touch),
+          packState(bout),
+        ]),
   }
 }

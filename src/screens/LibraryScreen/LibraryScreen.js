@@ -1,43 +1,62 @@
-import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
-import { Portal } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { AppBar, EmptyState, LibraryGate, OverflowMenu, Screen } from '../../components'
+import { ActionButton, EmptyState, LibraryGate, Screen } from '../../components'
 import { selectRecordings } from '../../redux'
-import ManageTagsDialog from './ManageTagsDialog'
+import { readableColumn } from '../../theme'
+import LibraryBar from './LibraryBar'
 import RecordingList from './RecordingList'
+import SearchField from './SearchField'
+import SelectionBar from './SelectionBar'
+import TagFilter from './TagFilter'
+import useLibrarySearch, { EMPTY_FILTER } from './useLibrarySearch'
+import useSelection from './useSelection'
 
-const LibraryScreen = ({ navigation }) => {
+const LibraryScreen = () => {
   const { t } = useTranslation()
-  const isEmpty = useSelector((state) => selectRecordings(state).length === 0)
-  const [isManagingTags, setIsManagingTags] = useState(false)
+  const recordingCount = useSelector(selectRecordings).length
+  const { filter, setFilter, entries } = useLibrarySearch()
+  const selection = useSelection(entries)
 
-  const record = {
-    icon: 'video-plus',
-    label: t('library.recordWithoutBox'),
-    onPress: () => navigation.navigate('Recorder', { boxId: null }),
-  }
-  const manageTags = {
-    icon: 'tag-multiple-outline',
-    title: t('library.manageTags'),
-    onPress: () => setIsManagingTags(true),
-  }
-  const appBar = (
-    <AppBar title={t('library.title')} onBack={navigation.goBack} actions={[record]}>
-      <OverflowMenu items={[manageTags]} />
-    </AppBar>
+  const appBar = selection.selectedIds ? (
+    <SelectionBar selection={selection} />
+  ) : (
+    <LibraryBar recordingCount={recordingCount} onSelect={selection.startSelection} />
   )
+
+  const results =
+    entries.length > 0 ? (
+      <RecordingList entries={entries} filter={filter} selection={selection} />
+    ) : (
+      <EmptyState icon="magnify-close" title={t('library.noMatch')} help={t('library.noMatchHelp')}>
+        <ActionButton label={t('library.showAll')} onPress={() => setFilter(EMPTY_FILTER)} />
+      </EmptyState>
+    )
 
   return (
     <Screen appBar={appBar}>
       <LibraryGate>
-        {isEmpty ? <EmptyState icon="filmstrip" title={t('library.empty')} /> : <RecordingList />}
+        {recordingCount === 0 ? (
+          <EmptyState icon="filmstrip" title={t('library.empty')} />
+        ) : (
+          <View style={styles.column}>
+            <SearchField
+              value={filter.query}
+              onChange={(query) => setFilter({ ...filter, query })}
+            />
+            <TagFilter
+              entries={entries}
+              selectedTagIds={filter.tagIds}
+              onChange={(tagIds) => setFilter({ ...filter, tagIds })}
+            />
+            {results}
+          </View>
+        )}
       </LibraryGate>
-      <Portal>
-        {isManagingTags && <ManageTagsDialog onClose={() => setIsManagingTags(false)} />}
-      </Portal>
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({ column: { ...readableColumn, flex: 1, gap: 4, paddingTop: 12 } })
 
 export default LibraryScreen

@@ -3,49 +3,57 @@ import { StyleSheet } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { AppDialog, ConfirmDialog, IconAction, ListRow } from '../../components'
-import { deleteTag, selectTagCounts, selectTags } from '../../redux'
+import { useDoubleTapGuard } from '../../hooks'
+import { deleteTag, selectRecordings, selectTags } from '../../redux'
+import { countRecordingsByTag } from './searchIndex'
 
+// The confirmation opens over the list, so that the list keeps its scroll position.
 const ManageTagsDialog = ({ onClose }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const tags = useSelector(selectTags)
-  const counts = useSelector(selectTagCounts)
-  const [tagInQuestion, setTagInQuestion] = useState(null)
+  const counts = countRecordingsByTag(useSelector(selectRecordings))
+  const runUnlessDoubleTap = useDoubleTapGuard()
+  const [tagToConfirm, setTagToConfirm] = useState(null)
 
-  if (tagInQuestion) {
-    return (
-      <ConfirmDialog
-        title={t('library.deleteTagQuestion', { name: tagInQuestion.name })}
-        help={t('library.deleteTagHelp')}
-        confirmLabel={t('common.delete')}
-        onConfirm={() => dispatch(deleteTag(tagInQuestion.id))}
-        onClose={() => setTagInQuestion(null)}
-      />
-    )
+  function requestDeletion(tag) {
+    if (counts[tag.id]) setTagToConfirm(tag)
+    else dispatch(deleteTag(tag.id))
   }
 
   return (
-    <AppDialog
-      title={t('library.manageTags')}
-      help={tags.length === 0 && t('library.noTags')}
-      closeLabel={t('common.done')}
-      onClose={onClose}
-    >
-      {tags.map((tag) => (
-        <ListRow
-          key={tag.id}
-          title={tag.name}
-          description={t('library.recordings', { count: counts[tag.id] ?? 0 })}
-          style={styles.row}
-        >
-          <IconAction
-            icon="delete-outline"
-            label={t('library.deleteTag', { name: tag.name })}
-            onPress={() => (counts[tag.id] ? setTagInQuestion(tag) : dispatch(deleteTag(tag.id)))}
-          />
-        </ListRow>
-      ))}
-    </AppDialog>
+    <>
+      <AppDialog
+        title={t('library.manageTags')}
+        help={tags.length === 0 && t('library.noTags')}
+        closeLabel={t('common.done')}
+        onClose={onClose}
+      >
+        {tags.map((tag) => (
+          <ListRow
+            key={tag.id}
+            title={tag.name}
+            description={t('library.recordings', { count: counts[tag.id] ?? 0 })}
+            style={styles.row}
+          >
+            <IconAction
+              icon="delete-outline"
+              label={t('library.deleteTag', { name: tag.name })}
+              onPress={() => runUnlessDoubleTap(() => requestDeletion(tag))}
+            />
+          </ListRow>
+        ))}
+      </AppDialog>
+      {tagToConfirm && (
+        <ConfirmDialog
+          title={t('library.deleteTagQuestion', { name: tagToConfirm.name })}
+          help={t('library.deleteTagHelp')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => dispatch(deleteTag(tagToConfirm.id))}
+          onClose={() => setTagToConfirm(null)}
+        />
+      )}
+    </>
   )
 }
 

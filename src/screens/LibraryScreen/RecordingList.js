@@ -1,74 +1,53 @@
-import { useMemo, useState } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { memo, useLayoutEffect, useMemo, useRef } from 'react'
+import { FlashList } from '@shopify/flash-list'
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
-import { ActionButton, EmptyState } from '../../components'
-import { searchRecordings } from '../../recordings'
-import { selectSearchIndex, selectTagsById } from '../../redux'
-import { readableColumn } from '../../theme'
+import { ListHeading } from '../../components'
+import { describeDay } from '../../i18n'
 import RecordingRow from './RecordingRow'
-import SearchField from './SearchField'
-import TagFilter from './TagFilter'
+import { insertDayHeadings } from './searchIndex'
 
-function renderRow({ item }) {
-  return <RecordingRow recording={item} />
-}
+const NO_SCROLL_ANCHORING = { disabled: true }
 
-// With index keys, a new search updates the mounted rows instead of remounting them.
-function getIndexKey(recording, index) {
-  return String(index)
-}
+const getItemType = ({ recording }) => (recording ? 'recording' : 'day')
+const getItemKey = ({ recording, day }) => recording?.id ?? String(day)
 
-const RecordingList = () => {
+const DayHeading = memo(function DayHeading({ startedAt, count }) {
   const { t } = useTranslation()
-  const index = useSelector(selectSearchIndex)
-  const tagsById = useSelector(selectTagsById)
-  const [query, setQuery] = useState('')
-  const [chosenIds, setChosenIds] = useState([])
+  return (
+    <ListHeading title={describeDay(t, startedAt)} detail={t('library.recordings', { count })} />
+  )
+})
 
-  const found = useMemo(() => {
-    // A chosen tag may have been deleted since.
-    const tagIds = chosenIds.filter((id) => id in tagsById)
-    return searchRecordings(index, { query, tagIds })
-  }, [index, query, chosenIds, tagsById])
+const RecordingList = ({ entries, filter, selection: { selectedIds, toggleRecording } }) => {
+  const list = useRef(null)
+  const items = useMemo(() => insertDayHeadings(entries), [entries])
 
-  function showAll() {
-    setQuery('')
-    setChosenIds([])
+  useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [filter])
+
+  function renderItem({ item: { recording, startedAt, recordingCount } }) {
+    if (!recording) return <DayHeading startedAt={startedAt} count={recordingCount} />
+    return (
+      <RecordingRow
+        recording={recording}
+        isSelected={selectedIds?.has(recording.id)}
+        onToggle={toggleRecording}
+      />
+    )
   }
 
   return (
-    <>
-      <View style={styles.filters}>
-        <SearchField value={query} onChange={setQuery} />
-        <TagFilter chosenIds={chosenIds} onChange={setChosenIds} />
-      </View>
-      {found.length > 0 ? (
-        <FlatList
-          data={found}
-          keyExtractor={getIndexKey}
-          renderItem={renderRow}
-          initialNumToRender={8}
-          windowSize={3}
-          contentContainerStyle={readableColumn}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
-      ) : (
-        <EmptyState
-          icon="magnify-close"
-          title={t('library.noMatch')}
-          help={t('library.noMatchHelp')}
-        >
-          <ActionButton label={t('library.showAll')} onPress={showAll} />
-        </EmptyState>
-      )}
-    </>
+    <FlashList
+      ref={list}
+      data={items}
+      getItemType={getItemType}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      drawDistance={100}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  filters: { ...readableColumn, gap: 6, paddingTop: 12, paddingBottom: 6 },
-})
 
 export default RecordingList

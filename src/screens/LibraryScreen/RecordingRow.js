@@ -1,20 +1,19 @@
 import { memo } from 'react'
-import { Image, StyleSheet, View } from 'react-native'
+import { Image, Pressable, StyleSheet, Text, View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { Icon } from '../../components'
 import { useServices } from '../../hooks'
-import { describeMoment } from '../../i18n'
-import { formatFinalScore } from '../../recordings'
+import { describeFencers, getRecordingStripName, getRecordingTitle } from '../../i18n'
+import { formatFinalScore, isPlayable } from '../../recordings'
 import { selectTagsById } from '../../redux'
 import { centred, dividedRow, GUTTER, row, themedStyles, typefaces } from '../../theme'
-import { formatDuration } from '../../time'
+import { formatDuration, formatTimeOfDay } from '../../time'
 
 /** The icon lies under the picture, so it shows when there is none or it fails to load. */
-const Thumbnail = ({ name }) => {
-  const styles = useStyles()
+const Thumbnail = ({ name, styles }) => {
   const { colors } = useTheme()
   const { files } = useServices()
   return (
@@ -31,59 +30,69 @@ const Thumbnail = ({ name }) => {
   )
 }
 
-const RecordingRow = ({ recording }) => {
+const Checkbox = ({ isSelected }) => {
+  const { colors } = useTheme()
+  return (
+    <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.primary} />
+  )
+}
+
+/** `isSelected` is undefined outside selection mode. */
+const RecordingRow = ({ recording, isSelected, onToggle }) => {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
   const tagsById = useSelector(selectTagsById)
 
-  const { id, title, stripLabel, weapon, boxId } = recording
+  const { id, weapon, isScorePartial } = recording
+  const isSelecting = isSelected !== undefined
+  const title = getRecordingTitle(t, recording)
   const score = formatFinalScore(recording)
   const tagNames = recording.tagIds.map((tagId) => tagsById[tagId].name)
   const details = [
-    describeMoment(t, recording.startedAt),
-    stripLabel !== title && stripLabel,
+    formatTimeOfDay(recording.startedAt),
+    describeFencers(t, recording),
+    getRecordingStripName(t, recording) ?? t('recorder.noBox'),
     weapon && t(`box.weapon.${weapon}`),
-    !boxId && t('recorder.noBox'),
-    formatDuration(recording.durationMs),
-  ].filter(Boolean)
+    isPlayable(recording) ? formatDuration(recording.durationMs) : t('library.unplayable'),
+    isScorePartial && t('library.partialScore'),
+  ].filter((text) => text && text !== title)
 
   return (
-    <TouchableRipple
+    <Pressable
       testID="recording-row"
-      role="button"
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
       aria-label={[title, score, ...details, ...tagNames].filter(Boolean).join(', ')}
-      style={styles.ground}
-      onPress={() => navigation.navigate('Recording', { id })}
+      style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
+      onPress={() => (isSelecting ? onToggle(id) : navigation.navigate('Recording', { id }))}
+      onLongPress={() => onToggle(id)}
     >
-      <View style={styles.row}>
-        <Thumbnail name={recording.thumbUri} />
-        <View style={styles.words}>
-          <View style={styles.heading}>
-            <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Text style={styles.score}>{score}</Text>
-          </View>
-          <Text variant="bodySmall" style={styles.details}>
-            {details.join(' · ')}
+      {isSelecting && <Checkbox isSelected={isSelected} />}
+      <Thumbnail name={recording.thumbUri} styles={styles} />
+      <View style={styles.texts}>
+        <View style={styles.heading}>
+          <Text numberOfLines={2} style={styles.title}>
+            {title}
           </Text>
-          <View style={styles.tags}>
-            {tagNames.map((name) => (
-              <Text key={name} variant="bodySmall" numberOfLines={1} style={styles.tag}>
-                {name}
-              </Text>
-            ))}
-          </View>
+          <Text style={styles.score}>{isScorePartial ? `${score}?` : score}</Text>
+        </View>
+        <Text style={styles.details}>{details.join(' · ')}</Text>
+        <View style={styles.tags}>
+          {tagNames.map((name, index) => (
+            <Text key={index} numberOfLines={1} style={styles.tag}>
+              {name}
+            </Text>
+          ))}
         </View>
       </View>
-    </TouchableRipple>
+    </Pressable>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
-  ground: dividedRow(colors),
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 14 },
+  row: { ...dividedRow(colors), ...row, gap: 12, paddingHorizontal: GUTTER, paddingVertical: 12 },
+  highlighted: { backgroundColor: colors.primaryContainer },
   thumbnail: {
     ...centred,
     width: 96,
@@ -92,18 +101,19 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceVariant,
   },
-  words: { flex: 1, gap: 3 },
+  texts: { flex: 1, gap: 3 },
   heading: { flexDirection: 'row', gap: 8 },
-  title: { flex: 1 },
-  score: { ...typefaces.digits, fontSize: 22, lineHeight: 24 },
-  details: { color: colors.onSurfaceVariant },
+  title: { ...typefaces.strong, flex: 1, fontSize: 17, lineHeight: 24, color: colors.onSurface },
+  score: { ...typefaces.digits, fontSize: 22, lineHeight: 24, color: colors.onSurface },
+  details: { ...typefaces.regular, fontSize: 13, color: colors.onSurfaceVariant },
   tags: { ...row, flexWrap: 'wrap', gap: 4, marginTop: 2 },
   tag: {
     ...typefaces.medium,
     paddingHorizontal: 8,
     paddingVertical: 2,
-    borderRadius: 10,
+    borderRadius: 8,
     overflow: 'hidden',
+    fontSize: 13,
     color: colors.onPrimaryContainer,
     backgroundColor: colors.primaryContainer,
   },

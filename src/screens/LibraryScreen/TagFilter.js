@@ -1,33 +1,39 @@
-import { memo } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { Chip } from '../../components'
+import { Chip, ChipRow } from '../../components'
 import { selectTags } from '../../redux'
-import { GUTTER } from '../../theme'
+import { countRecordingsByTag } from './searchIndex'
 
-const TagFilter = ({ chosenIds, onChange }) => {
-  const tags = useSelector(selectTags)
+/** Offers the tags of the recordings that are shown, each with its count. */
+const TagFilter = ({ entries, selectedTagIds, onChange }) => {
+  const counts = countRecordingsByTag(entries.map(({ recording }) => recording))
+  const tags = useSelector(selectTags).filter(
+    ({ id }) => id in counts || selectedTagIds.includes(id),
+  )
 
-  function toggle(id) {
+  function toggleTag(id) {
     onChange(
-      chosenIds.includes(id) ? chosenIds.filter((other) => other !== id) : [...chosenIds, id],
+      selectedTagIds.includes(id)
+        ? selectedTagIds.filter((otherId) => otherId !== id)
+        : [...selectedTagIds, id],
     )
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {tags.map(({ id, name }) => (
-        <Chip key={id} text={name} isSelected={chosenIds.includes(id)} onPress={() => toggle(id)} />
-      ))}
-    </ScrollView>
+    <View>
+      <ChipRow>
+        {tags.map(({ id, name }) => (
+          <Chip
+            key={id}
+            text={name}
+            count={counts[id]}
+            isSelected={selectedTagIds.includes(id)}
+            onPress={() => toggleTag(id)}
+          />
+        ))}
+      </ChipRow>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({ chips: { gap: 8, paddingHorizontal: GUTTER } })
-
-export default memo(TagFilter)
+export default TagFilter

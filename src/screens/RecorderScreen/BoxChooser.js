@@ -3,32 +3,48 @@ import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { Portal, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
+import { getLiveBout } from '../../boxes'
 import { ChoiceDialog, ColourDot, Icon, SignalBars } from '../../components'
-import { getBoxName } from '../../i18n'
-import { recorderBoxChosen, selectListedIds, selectProfiles, selectRecorder } from '../../redux'
+import { useBox, useBoxName } from '../../hooks'
+import { describeBout } from '../../i18n'
+import { isRecorderBusy } from '../../recordings'
+import { chooseRecorderBox, selectListedIds } from '../../redux'
 import { row, themedStyles, TOUCH_TARGET } from '../../theme'
+import useRecorder from './useRecorder'
 
-/** Names the box that is being filmed, and until Start lets the user pick another or none. */
+const BoxName = ({ boxId }) => useBoxName(boxId)
+
+const BoutDescription = ({ boxId }) => {
+  const { t } = useTranslation()
+  const bout = useBox(boxId, getLiveBout)
+  return `${boxId} · ${bout ? describeBout(t, bout) : t('board.noSignal')}`
+}
+
+/** Names the box that is being recorded, and until Start lets the user pick another or none. */
 const BoxChooser = () => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles()
   const dispatch = useDispatch()
-  const { boxId, phase } = useSelector(selectRecorder)
+  const [, state] = useRecorder()
+  const { boxId } = state
+  const isBusy = isRecorderBusy(state)
   const listedIds = useSelector(selectListedIds)
-  const profiles = useSelector(selectProfiles)
+  const name = useBoxName(boxId)
   const [isChoosing, setIsChoosing] = useState(false)
-
-  const nameOf = (id) => (id ? getBoxName(t, id, profiles[id]?.stripLabel) : t('recorder.noBox'))
-  const choices = [...new Set([null, ...listedIds, boxId])]
+  const choices = [...new Set([null, ...listedIds, boxId])].map((id) => ({
+    value: id,
+    title: <BoxName boxId={id} />,
+    description: id && <BoutDescription boxId={id} />,
+  }))
 
   return (
     <>
       <TouchableRipple
         role="button"
-        aria-label={t('recorder.chosenBox', { name: nameOf(boxId) })}
+        aria-label={t('recorder.chosenBox', { name })}
         borderless
-        disabled={phase !== 'idle'}
+        disabled={isBusy}
         style={styles.pill}
         onPress={() => setIsChoosing(true)}
       >
@@ -40,19 +56,19 @@ const BoxChooser = () => {
             maxFontSizeMultiplier={1.3}
             style={styles.name}
           >
-            {nameOf(boxId)}
+            {name}
           </Text>
           {boxId && <SignalBars boxId={boxId} color={colors.onSurface} />}
-          {phase === 'idle' && <Icon name="menu-down" color={colors.onSurface} />}
+          {!isBusy && <Icon name="menu-down" color={colors.onSurface} />}
         </View>
       </TouchableRipple>
       <Portal>
         {isChoosing && (
           <ChoiceDialog
             title={t('recorder.chooseBox')}
-            choices={choices.map((id) => ({ value: id, title: nameOf(id), description: id }))}
+            choices={choices}
             chosen={boxId}
-            onChoose={(id) => dispatch(recorderBoxChosen(id))}
+            onChoose={(id) => dispatch(chooseRecorderBox(id))}
             onClose={() => setIsChoosing(false)}
           />
         )}

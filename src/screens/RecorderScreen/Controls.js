@@ -1,26 +1,24 @@
 import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
-import { useDispatch, useSelector } from 'react-redux'
 import { IconAction } from '../../components'
-import { recorderSidesSwapped, selectRecorder } from '../../redux'
 import { centred, themedStyles, TOUCH_TARGET } from '../../theme'
-import Shutter from './Shutter'
+import RecordButton from './RecordButton'
+import useRecorder from './useRecorder'
 
 export const CONTROLS_THICKNESS = 108
 
 const ZOOM_STEP = 1 / 8
 
-/** Swap, shutter and zoom: along the bottom edge, or upright along the right one. */
-const Controls = ({ isUpright, zoom, onZoom, ...shutter }) => {
+/** Swap, record and zoom: along the bottom edge, or the right one if `isVertical`. */
+const Controls = ({ isVertical, onStart }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles()
-  const dispatch = useDispatch()
-  const { boxId, swapped } = useSelector(selectRecorder)
+  const [recorder, { boxId, swapped, zoom }] = useRecorder()
 
   return (
-    <View style={[styles.controls, isUpright ? styles.upright : styles.lying]}>
+    <View style={[styles.controls, isVertical ? styles.vertical : styles.horizontal]}>
       <View style={styles.end}>
         {boxId && (
           <IconAction
@@ -28,24 +26,24 @@ const Controls = ({ isUpright, zoom, onZoom, ...shutter }) => {
             label={t('common.swapSides')}
             color={swapped ? colors.onPrimary : colors.onSurface}
             style={swapped ? styles.swapped : styles.onPicture}
-            onPress={() => dispatch(recorderSidesSwapped())}
+            onPress={recorder.swapSides}
           />
         )}
       </View>
-      <Shutter {...shutter} />
+      <RecordButton onStart={onStart} />
       <View style={styles.end}>
-        <View style={[styles.onPicture, !isUpright && styles.zoomLying]}>
+        <View style={[styles.onPicture, !isVertical && styles.zoomHorizontal]}>
           <IconAction
             icon="magnify-plus-outline"
             label={t('recorder.zoomIn')}
             disabled={zoom === 1}
-            onPress={() => onZoom(zoom + ZOOM_STEP)}
+            onPress={() => recorder.sendEvent('zoomChanged', zoom + ZOOM_STEP)}
           />
           <IconAction
             icon="magnify-minus-outline"
             label={t('recorder.zoomOut')}
             disabled={zoom === 0}
-            onPress={() => onZoom(zoom - ZOOM_STEP)}
+            onPress={() => recorder.sendEvent('zoomChanged', zoom - ZOOM_STEP)}
           />
         </View>
       </View>
@@ -55,12 +53,12 @@ const Controls = ({ isUpright, zoom, onZoom, ...shutter }) => {
 
 const useStyles = themedStyles((colors) => ({
   controls: { position: 'absolute', right: 0, bottom: 0, alignItems: 'center' },
-  upright: { top: 0, width: CONTROLS_THICKNESS },
-  lying: { left: 0, height: CONTROLS_THICKNESS, flexDirection: 'row' },
+  vertical: { top: 0, width: CONTROLS_THICKNESS },
+  horizontal: { left: 0, height: CONTROLS_THICKNESS, flexDirection: 'row' },
   end: { ...centred, flex: 1 },
   onPicture: { borderRadius: TOUCH_TARGET / 2, backgroundColor: colors.stageScrim },
   swapped: { backgroundColor: colors.primary },
-  zoomLying: { flexDirection: 'row-reverse' },
+  zoomHorizontal: { flexDirection: 'row-reverse' },
 }))
 
 export default Controls

@@ -4,10 +4,9 @@ import { ThemeProvider } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { ActionButton, AppBar, EmptyState, LibraryGate, Measured, Screen } from '../../components'
 import { useForegroundChange, useKeepAwake, useServices } from '../../hooks'
-import { measureFreeSpace, recorderOpened, selectLibraryStatus } from '../../redux'
+import { openRecorder, selectLibraryStatus } from '../../redux'
 import { themes } from '../../theme'
-import { SECOND } from '../../time'
-import Studio from './Studio'
+import RecorderView from './RecorderView'
 
 /** True or false, or null while the system is asking. Checked again on return from its settings. */
 function useCameraAccess() {
@@ -18,32 +17,21 @@ function useCameraAccess() {
   return hasAccess
 }
 
-function useFreeSpacePolling() {
-  const dispatch = useDispatch()
-  useEffect(() => {
-    dispatch(measureFreeSpace())
-    const timer = setInterval(() => dispatch(measureFreeSpace()), SECOND)
-    return () => clearInterval(timer)
-  }, [dispatch])
-}
-
 const RecorderScreen = ({ navigation, route }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { camera } = useServices()
   const hasAccess = useCameraAccess()
   const canSave = useSelector(selectLibraryStatus) === 'ready'
-  const { boxId } = route.params
 
   useKeepAwake()
-  useFreeSpacePolling()
-  useLayoutEffect(() => void dispatch(recorderOpened(boxId)), [dispatch, boxId])
+  useLayoutEffect(() => dispatch(openRecorder(route.params)), [dispatch, route.params])
 
   if (canSave && hasAccess !== false) {
     return (
       <ThemeProvider theme={themes.dark}>
         <Screen isDark>
-          {hasAccess && <Measured>{(size) => <Studio size={size} />}</Measured>}
+          {hasAccess && <Measured>{(size) => <RecorderView size={size} />}</Measured>}
         </Screen>
       </ThemeProvider>
     )

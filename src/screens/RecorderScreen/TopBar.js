@@ -1,20 +1,20 @@
 import { View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { Text, useTheme } from 'react-native-paper'
-import { useSelector } from 'react-redux'
-import { Icon, IconAction } from '../../components'
+import { Text } from 'react-native-paper'
+import { IconAction } from '../../components'
 import { usePolled } from '../../hooks'
-import { BYTES_NEEDED_TO_START, MEGABYTE } from '../../recordings'
-import { selectRecorder } from '../../redux'
-import { RADIUS, row, themedStyles, typefaces } from '../../theme'
+import { isCapturing } from '../../recordings'
+import { row, themedStyles, typefaces } from '../../theme'
 import { getTimestampMs } from '../../clock'
 import { formatDuration } from '../../time'
 import BoxChooser from './BoxChooser'
+import RecorderMessages from './RecorderMessages'
+import useRecorder from './useRecorder'
 
-const Elapsed = ({ startedAt }) => {
+const Elapsed = ({ startMs }) => {
   const styles = useStyles()
-  const elapsedMs = usePolled(getTimestampMs, 250) - startedAt
+  const elapsedMs = usePolled(getTimestampMs, 250) - startMs
   return (
     <View role="timer" style={styles.elapsed}>
       <Text maxFontSizeMultiplier={1.3} style={styles.elapsedText}>
@@ -24,30 +24,11 @@ const Elapsed = ({ startedAt }) => {
   )
 }
 
-function useMessage(hasCameraFailed) {
+const TopBar = () => {
   const { t } = useTranslation()
-  const { phase, canStart, minutesLeft } = useSelector(selectRecorder)
-
-  if (phase === 'saving') return { icon: 'content-save-outline', text: t('recorder.saving') }
-  if (hasCameraFailed) return { icon: 'video-off-outline', text: t('recorder.cameraFailed') }
-  if (phase === 'idle' && !canStart) {
-    const megabytes = BYTES_NEEDED_TO_START / MEGABYTE
-    return { icon: 'alert-outline', text: t('recorder.storageLow', { megabytes }) }
-  }
-  if (minutesLeft === null) return null
-  return {
-    icon: 'timer-sand',
-    text: t('recorder.minutesLeft', { minutes: Math.max(minutesLeft, 1) }),
-  }
-}
-
-const TopBar = ({ hasCameraFailed }) => {
-  const { t } = useTranslation()
-  const { colors } = useTheme()
   const styles = useStyles()
   const navigation = useNavigation()
-  const { phase, startedAt } = useSelector(selectRecorder)
-  const message = useMessage(hasCameraFailed)
+  const [, state] = useRecorder()
 
   return (
     <View style={styles.top}>
@@ -59,16 +40,9 @@ const TopBar = ({ hasCameraFailed }) => {
           onPress={navigation.goBack}
         />
         <BoxChooser />
-        {phase === 'filming' && <Elapsed startedAt={startedAt} />}
+        {isCapturing(state) && <Elapsed startMs={state.startMs} />}
       </View>
-      {message && (
-        <View role="alert" style={[styles.onPicture, styles.message]}>
-          <Icon name={message.icon} color={colors.warning} />
-          <Text variant="bodyMedium" style={styles.messageText}>
-            {message.text}
-          </Text>
-        </View>
-      )}
+      <RecorderMessages />
     </View>
   )
 }
@@ -84,15 +58,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.recording,
   },
   elapsedText: { ...typefaces.digits, fontSize: 20, color: colors.onRecording },
-  message: {
-    ...row,
-    alignSelf: 'flex-start',
-    gap: 10,
-    maxWidth: 360,
-    padding: 12,
-    borderRadius: RADIUS,
-  },
-  messageText: { flexShrink: 1 },
 }))
 
 export default TopBar

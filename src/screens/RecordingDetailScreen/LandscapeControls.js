@@ -44,7 +44,7 @@ export const SideRail = ({ review }) => {
   return (
     <ThemeProvider theme={themes.dark}>
       <View style={styles.rail}>
-        <Transport review={review} isUpright />
+        <Transport review={review} isVertical />
         <SpeedPicker review={review} />
       </View>
     </ThemeProvider>
@@ -61,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.stageScrim,
   },
   rail: {
-    width: 164,
+    width: 168,
     marginTop: TOP_BAND_HEIGHT,
     paddingHorizontal: 6,
     justifyContent: 'center',

@@ -1,35 +1,37 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { getDisplaySide } from '../../boxes'
-import { isLight } from '../../recordings'
-import { centred } from '../../theme'
-import TouchMark from './TouchMark'
+import useMarkStyles, { getMarkStyle } from './useMarkStyles'
 
-const SIZE = 12
-const WIDTH_FOR_A_FULL_SIZE_MARK = 3.5
+// Lights are next to the line and score changes further out, so a point never hides its light.
+const EDGE_OFFSET_BY_KIND = { onTarget: 8, offTarget: 14 }
+const SCORE_EDGE_OFFSET = 2
+const MIN_SPACING = 4
 
-/**
- * The left fencer's touches stand above the line, and the right fencer's below. Lights keep next
- * to the line and scores further out, so a point never hides the light that earned it.
- */
-const Markers = ({ stops, durationMs, swapped, width }) => {
-  const touches = stops.flatMap((stop) => stop.touches)
-  const roomEach = width / touches.length / WIDTH_FOR_A_FULL_SIZE_MARK
-  const transform = [{ scale: Math.min(Math.max(roomEach, 0.55), 1) }]
+/** The left fencer's touches are above the line, and the right fencer's below. */
+const Markers = ({ cues, durationMs, swapped, width }) => {
+  const styles = useMarkStyles()
+  const lastXByLane = {}
+  const markers = []
 
-  return touches.map((touch, index) => {
+  for (const touch of cues.flatMap((cue) => cue.touches)) {
+    const x = (width * touch.tMs) / durationMs
     const edge = getDisplaySide(touch.side, swapped) === 'left' ? 'top' : 'bottom'
-    const place = { [edge]: isLight(touch) ? 9 : -2, left: `${(100 * touch.tMs) / durationMs}%` }
-    return (
-      <View key={index} testID="touch-marker" style={[styles.marker, place, { transform }]}>
-        <TouchMark touch={touch} />
-      </View>
+    const edgeOffset = EDGE_OFFSET_BY_KIND[touch.kind] ?? SCORE_EDGE_OFFSET
+    const lane = edge + edgeOffset
+    // In a long recording, equal marks that would overlap are drawn once.
+    if (x - lastXByLane[lane] < MIN_SPACING) continue
+    lastXByLane[lane] = x
+    const position = { position: 'absolute', left: x - 2, [edge]: edgeOffset }
+    markers.push(
+      <View
+        key={markers.length}
+        testID="touch-marker"
+        style={[getMarkStyle(styles, touch), position]}
+      />,
     )
-  })
+  }
+  return markers
 }
-
-const styles = StyleSheet.create({
-  marker: { ...centred, position: 'absolute', width: SIZE, height: SIZE, marginLeft: -SIZE / 2 },
-})
 
 export default memo(Markers)

@@ -1,48 +1,58 @@
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Portal } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import { ActionButton, EmptyState, Measured, Screen } from '../../components'
+import { AddTagDialog, DeleteRecordingsDialog, Measured } from '../../components'
 import { useServices } from '../../hooks'
+import { isPlayable } from '../../recordings'
 import { selectRecording } from '../../redux'
-import DeleteDialog from './dialogs/DeleteDialog'
-import Player from './Player'
-import RecordingBar from './RecordingBar'
+import EditDetailsDialog from './details/EditDetailsDialog'
+import ReviewView from './ReviewView'
+import ExportDialog from './share/ExportDialog'
+import ShareOriginalDialog from './share/ShareOriginalDialog'
+import ShareSheet from './share/ShareSheet'
+import UnavailableVideo from './UnavailableVideo'
 
-const MissingVideo = ({ recording }) => {
-  const { t } = useTranslation()
-  const [isDeleting, setIsDeleting] = useState(false)
-  return (
-    <Screen appBar={<RecordingBar recording={recording} />}>
-      <EmptyState
-        icon="movie-open-off-outline"
-        title={t('player.missing')}
-        help={t('player.missingHelp')}
-      >
-        <ActionButton
-          isDestructive
-          label={t('player.deleteRecording')}
-          onPress={() => setIsDeleting(true)}
-        />
-      </EmptyState>
-      <Portal>
-        {isDeleting && <DeleteDialog recording={recording} onClose={() => setIsDeleting(false)} />}
-      </Portal>
-    </Screen>
-  )
+const DIALOGS = {
+  addTag: AddTagDialog,
+  delete: DeleteRecordingsDialog,
+  editDetails: EditDetailsDialog,
+  export: ExportDialog,
+  share: ShareSheet,
+  shareOriginal: ShareOriginalDialog,
 }
 
 const RecordingDetailScreen = ({ navigation, route }) => {
   const { files } = useServices()
   const recording = useSelector((state) => selectRecording(state, route.params.id))
-  const [hasVideo] = useState(() => files.exists(recording.videoUri))
+  const [hasFile] = useState(() => files.exists(recording.videoUri))
+  // Null, or a key of DIALOGS as `name`, with that dialog's own props.
+  const [dialog, openDialog] = useState(null)
   const isDeleted = !recording
 
   useEffect(() => void (isDeleted && navigation.goBack()), [navigation, isDeleted])
 
   if (isDeleted) return null
-  if (!hasVideo) return <MissingVideo recording={recording} />
-  return <Measured>{(size) => <Player recording={recording} size={size} />}</Measured>
+  const Dialog = DIALOGS[dialog?.name]
+  const commonProps = { recording, openDialog }
+  return (
+    <>
+      {hasFile && isPlayable(recording) ? (
+        <Measured>{(size) => <ReviewView {...commonProps} size={size} />}</Measured>
+      ) : (
+        <UnavailableVideo {...commonProps} hasFile={hasFile} />
+      )}
+      {Dialog && (
+        <Portal>
+          <Dialog
+            {...dialog}
+            {...commonProps}
+            recordings={[recording]}
+            onClose={() => openDialog(null)}
+          />
+        </Portal>
+      )}
+    </>
+  )
 }
 
 export default RecordingDetailScreen

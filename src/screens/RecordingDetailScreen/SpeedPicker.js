@@ -1,48 +1,52 @@
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
-import { Text, TouchableRipple } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 import { SPEEDS } from '../../recordings'
-import { centred, themedStyles, TOUCH_TARGET } from '../../theme'
+import { centred, row, themedStyles, TOUCH_TARGET } from '../../theme'
 import { usePlayback } from './useReview'
 
 const SpeedPicker = ({ review }) => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const chosen = usePlayback(review, ({ speed }) => speed)
+  const selectedSpeed = usePlayback(review, ({ speed }) => speed)
 
   return (
-    <View role="radiogroup" aria-label={t('player.speed')} style={styles.segments}>
+    <View role="radiogroup" aria-label={t('player.speed')} style={row}>
       {SPEEDS.map((speed) => (
-        <TouchableRipple
+        <Pressable
           key={speed}
           role="radio"
-          aria-checked={speed === chosen}
-          borderless
-          style={[styles.segment, speed === chosen && styles.chosen]}
+          aria-checked={speed === selectedSpeed}
+          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           onPress={() => review.playback.setSpeed(speed)}
         >
-          <Text
-            variant="labelLarge"
-            maxFontSizeMultiplier={1.1}
-            style={speed === chosen && styles.onChosen}
-          >
-            {t('player.speedValue', { speed })}
-          </Text>
-        </TouchableRipple>
+          <View style={[styles.segment, speed === selectedSpeed && styles.selected]}>
+            <Text
+              variant="labelLarge"
+              maxFontSizeMultiplier={1.1}
+              style={speed === selectedSpeed && styles.selectedText}
+            >
+              {t('player.speedValue', { speed })}
+            </Text>
+          </View>
+        </Pressable>
       ))}
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
-  segments: {
-    flexDirection: 'row',
-    borderRadius: TOUCH_TARGET / 2,
+  target: { width: 52, height: TOUCH_TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  segment: {
+    ...centred,
+    width: 49,
+    height: 36,
+    borderRadius: 10,
     backgroundColor: colors.surfaceVariant,
   },
-  segment: { ...centred, flex: 1, height: TOUCH_TARGET, borderRadius: TOUCH_TARGET / 2 },
-  chosen: { backgroundColor: colors.primary },
-  onChosen: { color: colors.onPrimary },
+  selected: { backgroundColor: colors.primary },
+  selectedText: { color: colors.onPrimary },
 }))
 
 export default SpeedPicker

@@ -1,46 +1,44 @@
 import { StyleSheet, View } from 'react-native'
-import { VideoView } from 'expo-video'
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
 import { Measured, ScoreOverlay } from '../../components'
+import { useServices } from '../../hooks'
+import { OVERLAY_MARGIN_SHARE } from '../../scoreboard'
 import { centred, themedStyles } from '../../theme'
 import { usePlayback } from './useReview'
 
-const ReplayOverlay = ({ review, pictureSize }) => {
-  const { timeline, recording } = review
-  const bout = usePlayback(review, ({ positionMs }) =>
-    timeline.boutAt(positionMs - recording.nudgeMs),
-  )
-  return <ScoreOverlay bout={bout} recording={recording} pictureSize={pictureSize} />
+const ReplayOverlay = ({ review, getBoutAt, pictureSize }) => {
+  const bout = usePlayback(review, ({ positionMs }) => getBoutAt(positionMs))
+  return <ScoreOverlay bout={bout} recording={review.recording} pictureSize={pictureSize} />
 }
 
-/** The view is cut to the video's own shape, so that the overlay stays on the picture. */
-const Picture = ({ review, room }) => {
+const Picture = ({ review, getBoutAt, stageSize }) => {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { files, PlayerView } = useServices()
+  const { attachPlayer, handlePlayerEvent } = review.playback
+  const { aspectRatio, videoUri } = review.recording
   const hasFailed = usePlayback(review, (state) => state.hasFailed)
-  const { aspectRatio } = review.recording
-  const width = Math.min(room.width, room.height * aspectRatio)
-  const size = { width, height: width / aspectRatio }
+  const width = Math.min(stageSize.width, stageSize.height * aspectRatio)
+  const pictureSize = { width, height: width / aspectRatio }
+  const overlayBottom =
+    (stageSize.height - pictureSize.height) / 2 + pictureSize.height * OVERLAY_MARGIN_SHARE
 
   return (
-    <View style={styles.room}>
-      <View style={size}>
-        <VideoView
-          player={review.player}
-          nativeControls={false}
-          allowsVideoFrameAnalysis={false}
-          contentFit="contain"
-          // Android's default surface ignores the fade of a screen's transition.
-          surfaceType="textureView"
-          style={size}
-        />
-        <View style={styles.overlay}>
-          {review.timeline && <ReplayOverlay review={review} pictureSize={size} />}
-        </View>
+    <View style={styles.stage}>
+      <PlayerView
+        ref={attachPlayer}
+        uri={files.getUri(videoUri)}
+        onEvent={handlePlayerEvent}
+        style={pictureSize}
+      />
+      <View style={[styles.overlay, { bottom: overlayBottom }]}>
+        {getBoutAt && (
+          <ReplayOverlay review={review} getBoutAt={getBoutAt} pictureSize={pictureSize} />
+        )}
       </View>
       {hasFailed && (
-        <View role="alert" style={[StyleSheet.absoluteFill, styles.room]}>
+        <View role="alert" style={[StyleSheet.absoluteFill, styles.stage]}>
           <Text variant="titleMedium" style={styles.failure}>
             {t('player.unplayable')}
           </Text>
@@ -50,13 +48,13 @@ const Picture = ({ review, room }) => {
   )
 }
 
-const Stage = ({ review }) => (
-  <Measured>{(room) => <Picture review={review} room={room} />}</Measured>
+const Stage = (props) => (
+  <Measured>{(stageSize) => <Picture {...props} stageSize={stageSize} />}</Measured>
 )
 
 const useStyles = themedStyles((colors) => ({
-  room: { ...centred, flex: 1, backgroundColor: colors.stage },
-  overlay: { position: 'absolute', bottom: '2.5%', alignSelf: 'center' },
+  stage: { ...centred, flex: 1, backgroundColor: colors.stage },
+  overlay: { position: 'absolute', alignSelf: 'center' },
   failure: { color: colors.onWell },
 }))
 

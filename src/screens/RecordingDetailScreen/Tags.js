@@ -1,31 +1,40 @@
 import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
-import { Chip } from '../../components'
+import { ActionButton, Chip, ChipRow } from '../../components'
+import { useDoubleTapGuard } from '../../hooks'
 import { selectTagsById, untagRecording } from '../../redux'
+import { row } from '../../theme'
 
-const Tags = ({ recording, onAddTag }) => {
+const Tags = ({ recording, openDialog }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const tagsById = useSelector(selectTagsById)
+  const runUnlessDoubleTap = useDoubleTapGuard()
 
   return (
     <View style={styles.tags}>
-      {recording.tagIds.map((tagId) => (
-        <Chip
-          key={tagId}
-          text={tagsById[tagId].name}
-          label={t('player.removeTag', { name: tagsById[tagId].name })}
-          endIcon="close"
-          isTinted
-          onPress={() => dispatch(untagRecording(recording.id, tagId))}
-        />
-      ))}
-      <Chip icon="plus" text={t('player.addTag')} onPress={onAddTag} />
+      <ChipRow>
+        {recording.tagIds.map((tagId) => (
+          <Chip
+            key={tagId}
+            text={tagsById[tagId].name}
+            label={t('player.removeTag', { name: tagsById[tagId].name })}
+            endIcon="close"
+            isTinted
+            onPress={() => runUnlessDoubleTap(() => dispatch(untagRecording(recording.id, tagId)))}
+          />
+        ))}
+      </ChipRow>
+      <ActionButton
+        icon="tag-plus-outline"
+        label={t('player.addTag')}
+        onPress={() => openDialog({ name: 'addTag' })}
+      />
     </View>
   )
 }
 
-const styles = StyleSheet.create({ tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 } })
+const styles = StyleSheet.create({ tags: { ...row, justifyContent: 'space-between' } })
 
 export default Tags

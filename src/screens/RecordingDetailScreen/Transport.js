@@ -1,22 +1,85 @@
-import { View } from 'react-native'
+import { useEffect, useState } from 'react'
+import { Text, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'react-native-paper'
-import { IconAction } from '../../components'
-import { nextJump, previousJump } from '../../recordings'
-import { circle, row, themedStyles } from '../../theme'
+import { TouchableRipple, useTheme } from 'react-native-paper'
+import { Icon, IconAction } from '../../components'
+import { findNextCue, findPreviousCue } from '../../recordings'
+import { centred, circle, RADIUS, row, themedStyles, TOUCH_TARGET, typefaces } from '../../theme'
 import { usePlayback } from './useReview'
 
-const JumpButton = ({ review, findJump, ...looks }) => {
-  const { playback, stops, recording } = review
-  const hasNowhereToGo = usePlayback(review, (state) => findJump(stops, state) === null)
+const HOLD_DELAY_MS = 350
+const FRAME_REPEAT_INTERVAL_MS = 120
 
-  function jump() {
-    const positionMs = findJump(stops, playback.getState())
-    if (positionMs !== null) playback.seek(positionMs)
+const CaptionedButton = ({ icon, caption, label, ...pressProps }) => {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  return (
+    <TouchableRipple
+      role="button"
+      aria-label={label}
+      borderless
+      style={[styles.button, pressProps.disabled && styles.disabled]}
+      {...pressProps}
+    >
+      <>
+        <Icon name={icon} size={28} color={colors.onSurface} />
+        <Text maxFontSizeMultiplier={1.2} style={styles.caption}>
+          {caption}
+        </Text>
+      </>
+    </TouchableRipple>
+  )
+}
+
+const CueButton = ({ review, findCue, icon, label }) => {
+  const { t } = useTranslation()
+  const { playback, cues, recording } = review
+  const isDisabled = usePlayback(review, (state) => findCue(cues, state) === null)
+
+  function goToCue() {
+    const cue = findCue(cues, playback.getState())
+    if (cue) playback.goToCue(cue)
   }
 
   return (
-    recording.boxId && <IconAction {...looks} size={32} disabled={hasNowhereToGo} onPress={jump} />
+    recording.boxId && (
+      <CaptionedButton
+        icon={icon}
+        caption={t('player.touch')}
+        label={label}
+        disabled={isDisabled}
+        onPress={goToCue}
+      />
+    )
+  )
+}
+
+/** Holding it repeats the step, in scrubbing mode so that no seek cancels the one before. */
+const FrameButton = ({ review: { playback }, frameCount, icon, label }) => {
+  const { t } = useTranslation()
+  const [isHeld, setIsHeld] = useState(false)
+
+  useEffect(() => {
+    if (!isHeld) return
+    playback.stepFrames(frameCount)
+    playback.startScrubbing()
+    const timer = setInterval(() => playback.stepFrames(frameCount), FRAME_REPEAT_INTERVAL_MS)
+    return () => {
+      clearInterval(timer)
+      playback.endScrubbing()
+    }
+  }, [playback, frameCount, isHeld])
+
+  return (
+    <CaptionedButton
+      icon={icon}
+      caption={t('player.frame')}
+      label={label}
+      delayLongPress={HOLD_DELAY_MS}
+      onPress={() => playback.stepFrames(frameCount)}
+      onLongPress={() => setIsHeld(true)}
+      onPressOut={() => setIsHeld(false)}
+    />
   )
 }
 
@@ -24,48 +87,54 @@ const PlayButton = ({ review }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles()
-  const action = usePlayback(review, ({ isPlaying }) => (isPlaying ? 'pause' : 'play'))
+  const isPlaying = usePlayback(review, (state) => state.isPlaying)
+  const { playVideo, pauseVideo } = review.playback
   return (
     <IconAction
-      icon={action}
-      label={t(`player.${action}`)}
-      size={34}
+      icon={isPlaying ? 'pause' : 'play'}
+      label={t(isPlaying ? 'player.pause' : 'player.play')}
+      size={32}
       color={colors.onPrimary}
       style={styles.play}
-      onPress={review.playback[action]}
+      onPress={isPlaying ? pauseVideo : playVideo}
     />
   )
 }
 
-const Transport = ({ review, isUpright }) => {
+const Transport = ({ review, isVertical }) => {
   const { t } = useTranslation()
   const styles = useStyles()
-  const { stepFrames } = review.playback
 
   const previous = (
-    <JumpButton
+    <CueButton
       review={review}
-      findJump={previousJump}
+      findCue={findPreviousCue}
       icon="skip-previous"
       label={t('player.previous')}
     />
   )
   const next = (
-    <JumpButton review={review} findJump={nextJump} icon="skip-next" label={t('player.next')} />
+    <CueButton review={review} findCue={findNextCue} icon="skip-next" label={t('player.next')} />
   )
   const back = (
-    <IconAction icon="step-backward" label={t('player.frameBack')} onPress={() => stepFrames(-1)} />
+    <FrameButton
+      review={review}
+      frameCount={-1}
+      icon="chevron-left"
+      label={t('player.frameBack')}
+    />
   )
   const forward = (
-    <IconAction
-      icon="step-forward"
+    <FrameButton
+      review={review}
+      frameCount={1}
+      icon="chevron-right"
       label={t('player.frameForward')}
-      onPress={() => stepFrames(1)}
     />
   )
 
-  return isUpright ? (
-    <View style={styles.upright}>
+  return isVertical ? (
+    <View style={styles.vertical}>
       <View style={styles.buttons}>
         {previous}
         {next}
@@ -88,9 +157,12 @@ const Transport = ({ review, isUpright }) => {
 }
 
 const useStyles = themedStyles((colors) => ({
-  upright: { gap: 6 },
-  buttons: { ...row, justifyContent: 'space-evenly' },
-  play: { ...circle(60), alignSelf: 'center', backgroundColor: colors.primary },
+  vertical: { gap: 6 },
+  buttons: { ...row, justifyContent: 'space-evenly', paddingTop: 2 },
+  button: { ...centred, minWidth: 56, minHeight: TOUCH_TARGET, borderRadius: RADIUS },
+  disabled: { opacity: 0.32 },
+  caption: { ...typefaces.medium, fontSize: 12, color: colors.onSurfaceVariant },
+  play: { ...circle(52), alignSelf: 'center', backgroundColor: colors.primary },
 }))
 
 export default Transport

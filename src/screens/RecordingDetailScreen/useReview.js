@@ -1,46 +1,72 @@
-import { useEffect, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react'
-import { useVideoPlayer } from 'expo-video'
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useServices } from '../../hooks'
-import { createPlayback, nudgeStops } from '../../recordings'
-import { selectSettings, toastRaised } from '../../redux'
+import {
+  createBoutLookup,
+  createPlayback,
+  findCurrentCueIndex,
+  openTimeline,
+  selectKeyRows,
+} from '../../recordings'
+import { reportError, selectSettings } from '../../redux'
 
-function useTimeline({ id, boxId }) {
+const NO_CUES = []
+
+/** Loads the key rows, which are enough to show everything, and then the clock ticks between them. */
+function useTimelineRows({ id, boxId }) {
   const dispatch = useDispatch()
   const { library } = useServices()
-  const [timeline, setTimeline] = useState(null)
+  const [keyRows, setKeyRows] = useState(null)
+  const [allRows, setAllRows] = useState(null)
 
   useEffect(() => {
-    if (!boxId) return
-    library.readTimeline(id).then(setTimeline, () => dispatch(toastRaised('timelineFailed')))
+    async function loadRows() {
+      const storedKeyRows = await library.readKeyRows(id)
+      setKeyRows(storedKeyRows)
+      const rows = await library.readRows(id)
+      setKeyRows(storedKeyRows ?? selectKeyRows(rows))
+      setAllRows(rows)
+    }
+    if (boxId)
+      loadRows().catch((error) =>
+        dispatch(reportError(`Reading timeline ${id}`, error, 'timelineFailed')),
+      )
   }, [dispatch, library, id, boxId])
-  return timeline
+
+  return { keyRows, overlayRows: allRows ?? keyRows }
 }
 
-/** One value of the playback state. Its component renders only when that value changes. */
+/** Returns one value of the playback state. Its component renders only when that value changes. */
 export function usePlayback({ playback }, select) {
   return useSyncExternalStore(playback.subscribe, () => select(playback.getState()))
 }
 
-/** All that the player's parts share. `timeline` is null while it loads, and with no box. */
-export default function useReview(recording) {
-  const { files } = useServices()
-  const { videoUri, durationMs, nudgeMs } = recording
+/** Returns what the player's parts share. `timeline` is null while it loads, and with no box. */
+export default function useReview(recording, openDialog) {
+  const { durationMs, nudgeMs } = recording
   const pointsOnly = useSelector((state) => selectSettings(state).pointsOnly)
-  const timeline = useTimeline(recording)
-  const player = useVideoPlayer(files.getUri(videoUri))
-  const playback = useMemo(() => createPlayback(player, durationMs), [player, durationMs])
-
-  // A layout effect is cleaned up before the player is released, after which any call crashes.
-  useLayoutEffect(() => playback.connect(), [playback])
-
-  const stops = useMemo(() => {
-    const chosen = pointsOnly ? timeline?.pointStops : timeline?.touchStops
-    return nudgeStops(chosen ?? [], { nudgeMs, durationMs })
-  }, [timeline, pointsOnly, nudgeMs, durationMs])
-
-  return useMemo(
-    () => ({ recording, timeline, player, playback, stops }),
-    [recording, timeline, player, playback, stops],
+  const { keyRows, overlayRows } = useTimelineRows(recording)
+  const playback = useMemo(() => createPlayback(durationMs), [durationMs])
+  const timeline = useMemo(
+    () => keyRows && openTimeline(keyRows, { nudgeMs, durationMs }),
+    [keyRows, nudgeMs, durationMs],
   )
+  const getBoutAt = useMemo(
+    () => overlayRows && createBoutLookup(overlayRows, nudgeMs),
+    [overlayRows, nudgeMs],
+  )
+  const cues = (pointsOnly ? timeline?.pointCues : timeline?.touchCues) ?? NO_CUES
+
+  useEffect(() => playback.clearSelection, [playback, cues])
+
+  const review = useMemo(() => {
+    function openShareSheet() {
+      playback.pauseVideo()
+      const cue = cues[Math.max(findCurrentCueIndex(cues, playback.getState()), 0)]
+      openDialog(timeline ? { name: 'share', timeline, cue } : { name: 'shareOriginal' })
+    }
+    return { recording, timeline, playback, cues, pointsOnly, openDialog, openShareSheet }
+  }, [recording, timeline, playback, cues, pointsOnly, openDialog])
+
+  return { review, getBoutAt }
 }

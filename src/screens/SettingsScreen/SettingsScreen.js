@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import { AppBar, ListRow, Screen, SwitchRow } from '../../components'
 import { useServices } from '../../hooks'
-import { LANGUAGE_NAMES } from '../../i18n'
-import { MEGABYTE } from '../../recordings'
+import { describeBytes, LANGUAGE_NAMES } from '../../i18n'
 import { selectSettings, settingsChanged } from '../../redux'
 import { readableColumn } from '../../theme'
 import ChoiceRow from './ChoiceRow'
@@ -14,13 +13,6 @@ import Reception from './Reception'
 import Section from './Section'
 
 const THEME_CHOICES = ['system', 'dark', 'light']
-
-function describeBytes(t, bytes) {
-  const megabytes = bytes / MEGABYTE
-  return megabytes < 1000
-    ? t('settings.megabytes', { value: megabytes })
-    : t('settings.gigabytes', { value: megabytes / 1000 })
-}
 
 const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation()

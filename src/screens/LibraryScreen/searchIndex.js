@@ -1,0 +1,56 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
+import { describeFencers, getRecordingStripName, getRecordingTitle } from '../../i18n'
+import { createQueryMatcher, tokenizeText } from '../../recordings'
+
+/** Returns `{ recording, fields, day }` entries. Each text is tokenized once, so a keystroke only compares. */
+export function buildSearchIndex(recordings, tagsById, t) {
+  // A season repeats a few strips, names and tags many times.
+  const tokenize = weakMapMemoize(tokenizeText)
+  const translateKey = weakMapMemoize((key) => t(key))
+  const getStripName = weakMapMemoize((boxId) => getRecordingStripName(t, { boxId }))
+
+  return recordings.map((recording) => {
+    const { title, boxId, stripLabel, weapon, tagIds, startedAt } = recording
+    const texts = [
+      title,
+      describeFencers(translateKey, recording),
+      stripLabel,
+      boxId ? getStripName(boxId) : getRecordingTitle(translateKey, recording),
+      weapon && translateKey(`box.weapon.${weapon}`),
+      ...tagIds.map((tagId) => tagsById[tagId].name),
+    ]
+    const fields = texts.filter(Boolean).map((text) => tokenize(text))
+    return { recording, fields, day: new Date(startedAt).setHours(0, 0, 0, 0) }
+  })
+}
+
+/** Returns the entries that have every one of `tagIds` and every term of `query`. */
+export function searchEntries(entries, query, tagIds) {
+  const matchesQuery = createQueryMatcher(query)
+  return entries.filter(
+    ({ recording, fields }) =>
+      tagIds.every((tagId) => recording.tagIds.includes(tagId)) && matchesQuery(fields),
+  )
+}
+
+export function countRecordingsByTag(recordings) {
+  const counts = {}
+  for (const { tagIds } of recordings)
+    for (const tagId of tagIds) counts[tagId] = (counts[tagId] ?? 0) + 1
+  return counts
+}
+
+/** Returns `entries`, with a `{ day, startedAt, recordingCount }` heading before each day. */
+export function insertDayHeadings(entries) {
+  const items = []
+  let heading = null
+  for (const entry of entries) {
+    if (entry.day !== heading?.day) {
+      heading = { day: entry.day, startedAt: entry.recording.startedAt, recordingCount: 0 }
+      items.push(heading)
+    }
+    heading.recordingCount++
+    items.push(entry)
+  }
+  return items
+}
