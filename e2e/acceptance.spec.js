@@ -110,7 +110,7 @@ test('Bluetooth off', async ({ app, page }) => {
 test('Record and review', async ({ app, page }) => {
   await app.addBoxes({ strip: 1, weapon: 'epee' })
   await app.openRecorder('Strip 1')
-  await app.film(async () => {
+  await app.recordBout(async () => {
     for (const side of ['left', 'right', 'left']) {
       await page.waitForTimeout(8000)
       await app.referee(1, 'hit', side)
@@ -120,19 +120,19 @@ test('Record and review', async ({ app, page }) => {
     }
   })
   await expect(app.testId('touch-marker')).toHaveCount(3)
-  await expect.poll(async () => (await app.video()).duration).toBeGreaterThan(29)
+  await expect.poll(async () => (await app.getVideoState()).duration).toBeGreaterThan(29)
 
-  const touchTimes = await app.storedTouchTimes()
+  const touchTimes = (await app.readTouchTimes()).filter((timeMs, index) => index % 2 === 0)
   for (const touchMs of touchTimes) {
     await app.button('Next touch').click()
-    expect((await app.video()).currentTime).toBeCloseTo(touchMs / 1000 - 2)
+    expect((await app.getVideoState()).currentTime).toBeCloseTo(touchMs / 1000 - 2)
   }
   await expect(app.button('Next touch')).toBeDisabled()
 
   await app.radio('0.25×').click()
-  expect(await app.video()).toMatchObject({ paused: true })
+  expect(await app.getVideoState()).toMatchObject({ paused: true })
   const [shownAtMs] = await app.playAndTimeLights(1)
-  expect(await app.video()).toMatchObject({ paused: false, playbackRate: 0.25 })
+  expect(await app.getVideoState()).toMatchObject({ paused: false, playbackRate: 0.25 })
 
   // The stand-in camera films the box's own lamp, so the picture itself tells when the hit was.
   await app.button('Pause').click()
@@ -144,7 +144,7 @@ test('Tag filter', async ({ app }) => {
   await app.addBoxes({ strip: 1 }, { strip: 2 })
   for (const name of ['Strip 1', 'Strip 2']) {
     await app.openRecorder(name)
-    await app.film()
+    await app.recordBout()
     if (name === 'Strip 1') await app.addTag('final')
     await app.back()
     await app.back()
@@ -159,7 +159,7 @@ test('Delete recording', async ({ app, page }) => {
   const listFiles = () => page.evaluate(() => window.hall.core.services.files.list())
   await app.addBoxes({ strip: 1 })
   await app.openRecorder('Strip 1')
-  await app.film()
+  await app.recordBout()
 
   await app.restart()
   await app.button('Library').click()
@@ -206,7 +206,8 @@ test('Drag reorder', async ({ app, page }) => {
   await expect(app.tile('Strip 1')).toContainText('14')
   await page.mouse.up()
 
-  const expectNewOrder = () => expect.poll(app.tileOrder).toEqual(['Strip 2', 'Strip 3', 'Strip 1'])
+  const expectNewOrder = () =>
+    expect.poll(app.getTileOrder).toEqual(['Strip 2', 'Strip 3', 'Strip 1'])
   await expectNewOrder()
   await page.setViewportSize({ width: 844, height: 390 })
   await expect(app.tile('Strip 1')).toBeInViewport({ ratio: 1 })

@@ -24,7 +24,10 @@ function driveApp(page) {
 
     /** Lets pending writes land, as they would long before a person could restart an app. */
     async restart() {
-      await page.evaluate(() => window.hall.core.persistor.flush())
+      await page.evaluate(() => {
+        const { persistor, services } = window.hall.core
+        return Promise.all([persistor.flush(), services.database.transact(() => {})])
+      })
       await app.open()
     },
 
@@ -80,13 +83,37 @@ function driveApp(page) {
 
     addSamples: (samples) => page.evaluate((all) => window.hall.addSampleRecordings(all), samples),
 
+    /** Adds one sample and opens it. With `videoPath`, that file is its video. */
+    async openSample({ videoPath, ...sample }) {
+      const input = await page.evaluateHandle(() =>
+        document.body.appendChild(Object.assign(document.createElement('input'), { type: 'file' })),
+      )
+      await input.setInputFiles(videoPath ?? [])
+      await input.evaluate((element, fields) => {
+        element.remove()
+        return window.hall.addSampleRecordings([{ ...fields, video: element.files[0] }])
+      }, sample)
+      await app.button('Library').click()
+      await app.testId('recording-row').click()
+      await app.testId('overlay').waitFor()
+    },
+
+    /** Resolves to the download that a share choice ends in. */
+    async shareFile(choice) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download', { timeout: 0 }),
+        app.choose(choice, 'Share'),
+      ])
+      return download
+    },
+
     async openRecorder(name) {
       await app.openBox(name)
       await app.button('Record').click()
     },
 
-    /** Films from the Recorder while `during` runs, and ends on the Recording Detail. */
-    async film(during) {
+    /** Records from the Recorder while `during` runs, and ends on the Recording Detail. */
+    async recordBout(during) {
       await app.button('Start recording').click()
       await during?.()
       await app.button('Stop recording').click()
@@ -100,7 +127,7 @@ function driveApp(page) {
     },
 
     /** The tiles' names in reading order, by where they are on the screen. */
-    tileOrder: () =>
+    getTileOrder: () =>
       app.testId('box-tile').evaluateAll((tiles) =>
         tiles
           .map((tile) => ({
@@ -111,13 +138,12 @@ function driveApp(page) {
           .map(({ name }) => name),
       ),
 
-    storedTouchTimes: () =>
+    /** Resolves to the stored time of every light and score change in the newest recording. */
+    readTouchTimes: () =>
       page.evaluate(async () => {
         const { store, services } = window.hall.core
-        const timeline = await services.library.readTimeline(
-          store.getState().library.recordings.ids[0],
-        )
-        return timeline.touchStops.map(({ tMs }) => tMs)
+        const rows = await services.library.readRows(store.getState().library.recordings.ids[0])
+        return rows.filter(([, isTouch]) => isTouch).map(([tMs]) => tMs)
       }),
 
     /** Plays, and returns the video's time in ms as each left light comes on in the overlay. */
@@ -132,7 +158,7 @@ function driveApp(page) {
         })
       })
       await app.button('Play').click()
-      await page.waitForFunction((wanted) => window.lightTimes.length >= wanted, count, {
+      await page.waitForFunction((expected) => window.lightTimes.length >= expected, count, {
         timeout: 60_000,
       })
       return page.evaluate(() => window.lightTimes)
@@ -149,7 +175,7 @@ function driveApp(page) {
         return red > 200 && green < 120
       }, atMs),
 
-    video: () =>
+    getVideoState: () =>
       page.locator('video').evaluate(({ currentTime, paused, playbackRate, duration }) => ({
         currentTime,
         paused,

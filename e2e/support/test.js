@@ -6,21 +6,25 @@ const LIBRARY_NOISE = /useNativeDriver/
 
 /** Every test starts on a fresh install, and fails if the app logs a problem or calls out. */
 const test = base.extend({
-  async app({ page, baseURL }, run) {
-    const problems = []
-    page.on('pageerror', (error) => problems.push(error.stack))
+  /** A pattern for the errors that a test provokes on purpose. */
+  expectedError: null,
+
+  async app({ page, baseURL, expectedError }, run) {
+    const errors = []
+    page.on('pageerror', (error) => errors.push(error.stack))
     page.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type())
-      if (isProblem && !LIBRARY_NOISE.test(message.text())) problems.push(message.text())
+      const isError = ['error', 'warning'].includes(message.type())
+      const isExpected = LIBRARY_NOISE.test(message.text()) || expectedError?.test(message.text())
+      if (isError && !isExpected) errors.push(message.text())
     })
     page.context().on('request', (request) => {
-      if (new URL(request.url()).origin !== baseURL) problems.push(`Request to ${request.url()}`)
+      if (new URL(request.url()).origin !== baseURL) errors.push(`Request to ${request.url()}`)
     })
 
     const app = driveApp(page)
     await app.open()
     await run(app)
-    expect(problems).toEqual([])
+    expect(errors).toEqual([])
   },
 })
 
