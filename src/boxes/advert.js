@@ -67,6 +67,17 @@ function readCards(nibble) {
   }
 }
 
+// Readings share these objects, so that comparing two readings is mostly an identity check.
+const CARDS_BY_NIBBLE = Array.from({ length: 16 }, (_, nibble) => readCards(nibble))
+const LIGHTS_BY_CODES = HIT_KINDS.map((leftKind) =>
+  HIT_KINDS.map((rightKind) => ({
+    leftOn: leftKind === 'onTarget',
+    leftOff: leftKind === 'offTarget',
+    rightOn: rightKind === 'onTarget',
+    rightOff: rightKind === 'offTarget',
+  })),
+)
+
 /**
  * Decodes a box's manufacturer data. Returns null for a foreign, short or invalid packet.
  *
@@ -81,11 +92,12 @@ export function decodeAdvert(bytes) {
   const priority = PRIORITIES[readBits(getByte(1), 7, 6)]
   const weapon = WEAPONS[readBits(getByte(1), 5, 4)]
   const period = readPeriod(readBits(getByte(1), 3, 0))
-  const leftKind = HIT_KINDS[readBits(getByte(6), 5, 3)]
-  const rightKind = HIT_KINDS[readBits(getByte(6), 2, 0)]
+  const leftCode = readBits(getByte(6), 5, 3)
+  const rightCode = readBits(getByte(6), 2, 0)
   const leftScore = readBits(getByte(10), 6, 0)
   const rightScore = readBits(getByte(11), 6, 0)
-  if ([priority, weapon, leftKind, rightKind].includes(undefined)) return null
+  if (priority === undefined || !weapon || Math.max(leftCode, rightCode) >= HIT_KINDS.length)
+    return null
   if (period < 1 || period > MAX_PERIOD || Math.max(leftScore, rightScore) > MAX_SCORE) return null
 
   const onBreak = isSet(getByte(2), 4)
@@ -98,14 +110,15 @@ export function decodeAdvert(bytes) {
     isPool: readBits(getByte(1), 3, 0) === POOL_BOUT_PERIOD,
     leftScore,
     rightScore,
-    lights: {
-      leftOn: leftKind === 'onTarget',
-      leftOff: leftKind === 'offTarget',
-      rightOn: rightKind === 'onTarget',
-      rightOff: rightKind === 'offTarget',
-    },
-    hitLeft: readHit(leftKind, (readBits(getByte(7), 6, 0) << 3) | readBits(getByte(8), 7, 5)),
-    hitRight: readHit(rightKind, (readBits(getByte(8), 2, 0) << 7) | readBits(getByte(9), 7, 1)),
+    lights: LIGHTS_BY_CODES[leftCode][rightCode],
+    hitLeft: readHit(
+      HIT_KINDS[leftCode],
+      (readBits(getByte(7), 6, 0) << 3) | readBits(getByte(8), 7, 5),
+    ),
+    hitRight: readHit(
+      HIT_KINDS[rightCode],
+      (readBits(getByte(8), 2, 0) << 7) | readBits(getByte(9), 7, 1),
+    ),
     hideExtraHits: isSet(getByte(6), 6),
     clockMs,
     clockRunning: isSet(getByte(2), 2),
@@ -114,8 +127,8 @@ export function decodeAdvert(bytes) {
     priority,
     priorityMs: priority && !onBreak ? clockMs : null,
     passivityMs: Math.min(getByte(4), MAX_PASSIVITY_S) * 1000 || null,
-    cardsLeft: readCards(readBits(getByte(12), 3, 0)),
-    cardsRight: readCards(readBits(getByte(12), 7, 4)),
+    cardsLeft: CARDS_BY_NIBBLE[readBits(getByte(12), 3, 0)],
+    cardsRight: CARDS_BY_NIBBLE[readBits(getByte(12), 7, 4)],
     shortLeft: isSet(getByte(5), 5),
     shortRight: isSet(getByte(5), 4),
     faultLeft: isSet(getByte(5), 3),

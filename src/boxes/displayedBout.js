@@ -17,9 +17,11 @@ function getTimedHit(hit, { hideExtraHits }) {
   return !hideExtraHits && (hit?.kind === 'late' || hit?.kind === 'whipover') ? hit : null
 }
 
-/** True if the clock is running, and nothing but the timers differs between two bouts. */
+/** True if nothing differs between two bouts but timers that ran on. */
 export function isTimerTick(previousBout, nextBout) {
-  if (!nextBout.clockRunning || nextBout.clockMs > previousBout.clockMs) return false
+  const runMs = previousBout.clockMs - nextBout.clockMs
+  const wasClockSet = runMs < 0 || (runMs > 0 && !nextBout.clockRunning)
+  if (wasClockSet) return false
   for (const field in nextBout) {
     if (!IS_TIMER_FIELD[field] && !isEqual(nextBout[field], previousBout[field])) return false
   }

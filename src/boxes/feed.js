@@ -4,6 +4,7 @@ import { SECOND } from '../time'
 import { getTwinNumber } from './boxId'
 import { createBoxViews } from './boxViews'
 import { createAddressRegistry } from './identity/addressRegistry'
+import { isRoutineAdvert, recordAdvert } from './identity/source'
 import { getLastConfirmedSource } from './identity/stripGroup'
 import { decodePayload, hasBoxCompanyId } from './payload'
 import { createPublisher } from './publisher'
@@ -79,8 +80,13 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
 
     counters.decoded++
     lastAdvertMs = getTimestampMs()
-    const source = registry.addAdvert(packet, reading, lastAdvertMs)
-    if (source) deliverAdvert(source, source)
+    if (knownSource && isRoutineAdvert(knownSource, packet)) {
+      recordAdvert(knownSource, packet, reading, lastAdvertMs)
+      deliverAdvert(knownSource, knownSource)
+    } else {
+      const source = registry.addAdvert(packet, reading, lastAdvertMs)
+      if (source) deliverAdvert(source, source)
+    }
     publisher.endBatch()
   }
 

@@ -2,7 +2,7 @@ import { TENTHS_UNDER_MS } from '../time'
 import { isTimerTick } from './displayedBout'
 
 // A divisor of one second, so that every clock still advances at a constant rate.
-const LOW_PRIORITY_INTERVAL_MS = 250
+const LOW_PRIORITY_INTERVAL_MS = 500
 
 /** False if only the signal bars, the status or a running timer's whole seconds changed. */
 function isHighPriority(previousView, { bout, presence }) {

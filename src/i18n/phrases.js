@@ -28,11 +28,11 @@ export function describeMoment(t, iso) {
 }
 
 /** Returns "Today", "Saturday 12 December" or, in another year, "Saturday 12 December 2026". */
-export function describeDay(t, iso) {
-  const day = DateTime.fromISO(iso, { locale: t('common.locale') })
-  const today = DateTime.now()
-  if (day.toISODate() === today.toISODate()) return t('common.today')
-  return day.toFormat(day.year === today.year ? 'cccc d LLLL' : 'cccc d LLLL yyyy')
+export function describeDay(t, epochMs) {
+  const [day, today] = [new Date(epochMs), new Date()]
+  if (day.toDateString() === today.toDateString()) return t('common.today')
+  const format = day.getFullYear() === today.getFullYear() ? 'cccc d LLLL' : 'cccc d LLLL yyyy'
+  return DateTime.fromMillis(epochMs, { locale: t('common.locale') }).toFormat(format)
 }
 
 export function describeBytes(t, byteCount) {

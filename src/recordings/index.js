@@ -10,7 +10,7 @@ export { findCurrentCueIndex, findNextCue, findPreviousCue } from './review/cueN
 export { createPlayback, SPEEDS } from './review/playback'
 export { formatSubtitles } from './review/subtitles'
 export { MAX_CAMERA_DELAY_MS } from './saving'
-export { createQueryMatcher, tokenizeText } from './search'
+export { createQueryMatcher, createSearchDocument, tokenizeText } from './search'
 export { createDatabase } from './storage/database'
 export { MAX_TAG_LENGTH } from './storage/tagRows'
 export { createBoutLookup, selectKeyRows } from './timeline/rows'

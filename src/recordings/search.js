@@ -26,16 +26,18 @@ function hasNumberedWord(fields, word, number) {
   )
 }
 
-/** Returns a predicate for a recording's texts, each tokenized. It needs every term of `query`. */
+/** Returns the searchable form of a recording's texts, given each as tokens. */
+export function createSearchDocument(fields) {
+  return { fields, text: fields.flat().join(' ') }
+}
+
+/** Returns a predicate that is true for a search document with every term of `query`. */
 export function createQueryMatcher(query) {
-  const terms = tokenizeText(query)
-  return (fields) =>
-    terms.every((term, index) => {
-      if (!isNumber(term))
-        return fields.some((tokens) => tokens.some((token) => token.includes(term)))
-      const followsWord = index > 0 && !isNumber(terms[index - 1])
-      return followsWord
-        ? hasNumberedWord(fields, terms[index - 1], term)
-        : fields.some((tokens) => tokens.includes(term))
-    })
+  const termMatchers = tokenizeText(query).map((term, index, terms) => {
+    if (!isNumber(term)) return ({ text }) => text.includes(term)
+    if (index > 0 && !isNumber(terms[index - 1]))
+      return ({ fields }) => hasNumberedWord(fields, terms[index - 1], term)
+    return ({ fields }) => fields.some((tokens) => tokens.includes(term))
+  })
+  return (searchDocument) => termMatchers.every((matchesTerm) => matchesTerm(searchDocument))
 }

@@ -185,7 +185,7 @@ describe('publishing', () => {
     harness.advertise(1100, { clockMs: 11_000, clockRunning: true })
     harness.hall.advertise(createPacket({ clockMs: 10_000, clockRunning: true }))
     expect(getView().bout.clockMs).toBe(11_000)
-    harness.advertise(200)
+    harness.advertise(400)
     expect(getView().bout.clockMs).toBe(10_000)
   })
 

@@ -1,4 +1,4 @@
-import { createQueryMatcher, tokenizeText } from '../../src/recordings'
+import { createQueryMatcher, createSearchDocument, tokenizeText } from '../../src/recordings'
 
 test.each([
   ['', ['Anything'], true],
@@ -22,5 +22,5 @@ test.each([
   ['1', ['Strip 12'], false],
   ['u17', ['U17'], true],
 ])('a search for %j in %j is %s', (query, texts, expected) => {
-  expect(createQueryMatcher(query)(texts.map(tokenizeText))).toBe(expected)
+  expect(createQueryMatcher(query)(createSearchDocument(texts.map(tokenizeText)))).toBe(expected)
 })

@@ -80,7 +80,7 @@ export function createAddressRegistry(host) {
 
   function resolveSource({ address, name }, timestampMs) {
     const source = getSource(address)
-    const advertisedName = name === source?.name ? name : getAdvertisedName(name)
+    const advertisedName = getAdvertisedName(name)
     if (!source || isReplaced(source)) return addSource(address, advertisedName, timestampMs)
     if (advertisedName === source.box?.group.name) source.name = advertisedName
     const hasNewName = advertisedName && advertisedName !== source.name

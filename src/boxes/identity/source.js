@@ -57,6 +57,11 @@ export function recordAdvert(source, { data, rssi }, reading, timestampMs) {
   source.rssi = rssi * weight + (source.rssi ?? rssi) * (1 - weight)
 }
 
+/** True if `packet` changes nothing about the identity of `source`, as almost all packets do. */
+export function isRoutineAdvert(source, { name }) {
+  return source.box?.source === source && !source.box.isRemoved && (name === source.name || !name)
+}
+
 export function isReplaced(source) {
   return source.box !== null && (source.box.source !== source || source.box.isRemoved)
 }

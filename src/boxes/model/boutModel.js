@@ -1,6 +1,6 @@
 import { SECOND } from '../../time'
 import { getScoreGain, SIDES } from '../bout'
-import { classifyScoreChange, findBoardEvents } from './events'
+import { classifyScoreChange, findBoardEvents, mayHaveEvents } from './events'
 import {
   applyScoreEvents,
   closeSegment,
@@ -67,6 +67,11 @@ export function createBoutModel(maxSegmentCount = Infinity) {
     const segment = segments.at(-1)
     const elapsedMs = timestampMs - (previousTimestampMs ?? timestampMs)
     previousTimestampMs = timestampMs
+
+    if (gapMs === 0 && !mayHaveEvents(segment.bout, bout, elapsedMs)) {
+      updateSegmentBout(segment, bout)
+      return []
+    }
 
     const boardEvents = findBoardEvents(segment.bout, bout, elapsedMs)
     if (gapMs > 0) boardEvents.unshift({ type: 'gap' })

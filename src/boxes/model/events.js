@@ -32,7 +32,7 @@ const MAX_CORRECTED_POINTS = 2
 function hasHitAgeRestarted(previousHit, nextHit, elapsedMs) {
   // Old firmware always sends an age of 0, and stored bouts have none.
   const hasExactAge = nextHit?.ms > 0 && nextHit.ms < MAX_HIT_MS
-  return hasExactAge && previousHit.ms + elapsedMs - nextHit.ms >= ACTION_DURATION_MS
+  return hasExactAge && previousHit?.ms + elapsedMs - nextHit.ms >= ACTION_DURATION_MS
 }
 
 /** Returns the kind of light that a new hit lit on `side`, even if the lamp was never seen off. */
@@ -49,6 +49,21 @@ function findNewCard(previousBout, nextBout, side) {
   if (nextCards.red > previousCards.red) return 'red'
   if (nextCards.yellow && !previousCards.yellow) return 'yellow'
   return nextCards.pCard === previousCards.pCard ? null : nextCards.pCard
+}
+
+/** False for most pairs of readings, which differ only in their timers. */
+export function mayHaveEvents(previousBout, nextBout, elapsedMs) {
+  return (
+    nextBout.lights !== previousBout.lights ||
+    hasHitAgeRestarted(previousBout.hitLeft, nextBout.hitLeft, elapsedMs) ||
+    hasHitAgeRestarted(previousBout.hitRight, nextBout.hitRight, elapsedMs) ||
+    nextBout.cardsLeft !== previousBout.cardsLeft ||
+    nextBout.cardsRight !== previousBout.cardsRight ||
+    nextBout.leftScore !== previousBout.leftScore ||
+    nextBout.rightScore !== previousBout.rightScore ||
+    nextBout.period !== previousBout.period ||
+    nextBout.breakMs !== previousBout.breakMs
+  )
 }
 
 /** Returns the lights, cards, breaks and periods that began between two readings. */

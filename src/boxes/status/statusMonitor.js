@@ -47,8 +47,6 @@ export function createStatusMonitor() {
       if (type === 'period') halt.isChangeover = true
       if (kind === 'onTarget' && !halt.unscoredSides.includes(side)) halt.unscoredSides.push(side)
     }
-    const isFencing = reading.clockRunning && reading.breakMs === null
-    if (isFencing) halt = createHalt()
   }
 
   function addReading(reading, timestampMs, gapMs) {
@@ -63,7 +61,9 @@ export function createStatusMonitor() {
     const isUnchanged =
       previousReading?.clockMs === reading.clockMs && isSameBout(previousReading, reading, 0)
     if (!isUnchanged || mayHaveBeenUsed || events.some(isActivity)) lastActivityMs = timestampMs
-    updateHalt(reading, events, timestampMs)
+    const isFencing = reading.clockRunning && reading.breakMs === null
+    if (isFencing) halt = createHalt()
+    else updateHalt(reading, events, timestampMs)
     wiring.addReading(reading, timestampMs)
   }
 

@@ -1,5 +1,5 @@
-import { Pressable, View } from 'react-native'
-import { Text, useTheme } from 'react-native-paper'
+import { Pressable, Text, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
 import { row, themedStyles, TOUCH_TARGET, typefaces } from '../../theme'
 import Icon from './Icon'
 
@@ -29,14 +29,10 @@ const Chip = ({
     >
       <View style={[styles.chip, isTinted && styles.tinted]}>
         {startIcon && <Icon name={startIcon} size={18} color={color} />}
-        <Text variant="bodyMedium" numberOfLines={1} style={[styles.text, { color }]}>
+        <Text numberOfLines={1} style={[styles.text, { color }]}>
           {text}
         </Text>
-        {count > 0 && (
-          <Text variant="bodySmall" style={styles.count}>
-            {count}
-          </Text>
-        )}
+        {count > 0 && <Text style={styles.count}>{count}</Text>}
         {endIcon && <Icon name={endIcon} size={18} color={color} />}
       </View>
     </Pressable>
@@ -63,8 +59,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tinted: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
-  count: { color: colors.onSurfaceVariant },
-  text: { ...typefaces.medium, flexShrink: 1 },
+  count: { ...typefaces.regular, fontSize: 13, color: colors.onSurfaceVariant },
+  text: { ...typefaces.medium, flexShrink: 1, fontSize: 15 },
 }))
 
 export default Chip

@@ -1,33 +1,31 @@
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { Image, Pressable, StyleSheet, Text, View } from 'react-native'
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
-import { useSelector } from 'react-redux'
 import { Icon } from '../../components'
 import { useServices } from '../../hooks'
 import { describeFencers, getRecordingStripName, getRecordingTitle } from '../../i18n'
 import { formatFinalScore, isPlayable } from '../../recordings'
-import { selectTagsById } from '../../redux'
 import { centred, dividedRow, GUTTER, row, themedStyles, typefaces } from '../../theme'
 import { formatDuration, formatTimeOfDay } from '../../time'
 
-/** The icon lies under the picture, so it shows when there is none or it fails to load. */
-const Thumbnail = ({ name, styles }) => {
+const Picture = memo(function Picture({ name }) {
   const { colors } = useTheme()
   const { files } = useServices()
+  if (!name) return <Icon name="fencing" size={32} color={colors.onSurfaceVariant} />
   return (
-    <View style={styles.thumbnail}>
-      <Icon name="fencing" size={32} color={colors.onSurfaceVariant} />
-      {name && (
-        <Image
-          source={{ uri: files.getUri(name) }}
-          resizeMethod="resize"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
+    <Image
+      source={{ uri: files.getUri(name) }}
+      resizeMethod="resize"
+      style={StyleSheet.absoluteFill}
+    />
   )
+})
+
+/** A row's text is drawn first. A recycled row hides its old picture until the new one follows. */
+const Thumbnail = ({ name, styles }) => {
+  const deferredName = useDeferredValue(name, null)
+  return <View style={styles.thumbnail}>{deferredName === name && <Picture name={name} />}</View>
 }
 
 const Checkbox = ({ isSelected }) => {
@@ -38,11 +36,9 @@ const Checkbox = ({ isSelected }) => {
 }
 
 /** `isSelected` is undefined outside selection mode. */
-const RecordingRow = ({ recording, isSelected, onToggle }) => {
-  const { t } = useTranslation()
+const RecordingRow = ({ recording, tagsById, t, isSelected, onToggle }) => {
   const styles = useStyles()
   const navigation = useNavigation()
-  const tagsById = useSelector(selectTagsById)
 
   const { id, weapon, isScorePartial } = recording
   const isSelecting = isSelected !== undefined

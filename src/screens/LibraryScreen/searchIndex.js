@@ -1,8 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { describeFencers, getRecordingStripName, getRecordingTitle } from '../../i18n'
-import { createQueryMatcher, tokenizeText } from '../../recordings'
+import { createQueryMatcher, createSearchDocument, tokenizeText } from '../../recordings'
 
-/** Returns `{ recording, fields, day }` entries. Each text is tokenized once, so a keystroke only compares. */
+/** Returns `{ recording, searchDocument, day }` entries. Each text is tokenized once, so a keystroke only compares. */
 export function buildSearchIndex(recordings, tagsById, t) {
   // A season repeats a few strips, names and tags many times.
   const tokenize = weakMapMemoize(tokenizeText)
@@ -20,7 +20,11 @@ export function buildSearchIndex(recordings, tagsById, t) {
       ...tagIds.map((tagId) => tagsById[tagId].name),
     ]
     const fields = texts.filter(Boolean).map((text) => tokenize(text))
-    return { recording, fields, day: new Date(startedAt).setHours(0, 0, 0, 0) }
+    return {
+      recording,
+      searchDocument: createSearchDocument(fields),
+      day: new Date(startedAt).setHours(0, 0, 0, 0),
+    }
   })
 }
 
@@ -28,8 +32,8 @@ export function buildSearchIndex(recordings, tagsById, t) {
 export function searchEntries(entries, query, tagIds) {
   const matchesQuery = createQueryMatcher(query)
   return entries.filter(
-    ({ recording, fields }) =>
-      tagIds.every((tagId) => recording.tagIds.includes(tagId)) && matchesQuery(fields),
+    ({ recording, searchDocument }) =>
+      tagIds.every((tagId) => recording.tagIds.includes(tagId)) && matchesQuery(searchDocument),
   )
 }
 
@@ -40,13 +44,13 @@ export function countRecordingsByTag(recordings) {
   return counts
 }
 
-/** Returns `entries`, with a `{ day, startedAt, recordingCount }` heading before each day. */
+/** Returns `entries`, with a `{ day, recordingCount }` heading before each day. */
 export function insertDayHeadings(entries) {
   const items = []
   let heading = null
   for (const entry of entries) {
     if (entry.day !== heading?.day) {
-      heading = { day: entry.day, startedAt: entry.recording.startedAt, recordingCount: 0 }
+      heading = { day: entry.day, recordingCount: 0 }
       items.push(heading)
     }
     heading.recordingCount++
