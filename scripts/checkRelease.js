@@ -6,6 +6,7 @@ const os = require('node:os')
 const path = require('node:path')
 const { after, before, test } = require('node:test')
 const { AndroidConfig } = require('expo/config-plugins')
+const { runExportPage } = require('./runExportPage')
 
 const root = path.dirname(__dirname)
 const prebuildDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'pistelight-'))
@@ -37,23 +38,69 @@ before(() => {
 
 after(() => fs.rmSync(prebuildDirectory, { recursive: true }))
 
-for (const platform of ['ios', 'android']) {
-  test(`the ${platform} Hermes bundle has the real radio and nothing from dev/`, () => {
-    const output = path.join(root, 'dist', platform)
-    runExpo('export', '--platform', platform, '--source-maps', '--output-dir', output)
-    const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(output, 'metadata.json')))
-    const bundle = path.join(output, fileMetadata[platform].bundle)
-    const { sources } = JSON.parse(fs.readFileSync(`${bundle}.map`))
-    const projectSources = sources.filter((source) => !source.includes('node_modules'))
+function findFile(directory, extension) {
+  return path.join(
+    directory,
+    fs.readdirSync(directory).find((name) => name.endsWith(extension)),
+  )
+}
 
-    assert.match(bundle, /\.hbc$/)
-    assert.ok(projectSources.some((source) => source.endsWith('bleScanner.js')))
-    assert.deepEqual(
-      projectSources.filter((source) => /(^|\/)(dev|test|e2e|bench)\//.test(source)),
-      [],
+function checkBundleSources(sourceMapPath, expectedFileName) {
+  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath))
+  const projectSources = sources.filter((source) => !source.includes('node_modules'))
+  assert.ok(projectSources.some((source) => source.endsWith(expectedFileName)))
+  assert.deepEqual(
+    projectSources.filter((source) => /(^|\/)(dev|test|e2e|bench)\//.test(source)),
+    [],
+  )
+}
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} Hermes bundle and export page have nothing from dev/`, () => {
+    const outputDirectory = path.join(root, 'dist', platform)
+    runExpo('export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory)
+    const { fileMetadata } = JSON.parse(
+      fs.readFileSync(path.join(outputDirectory, 'metadata.json')),
     )
+    const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle)
+
+    assert.match(bundlePath, /\.hbc$/)
+    checkBundleSources(`${bundlePath}.map`, 'bleScanner.js')
+    checkBundleSources(findFile(path.join(outputDirectory, 'www.bundle'), '.map'), 'renderVideo.js')
   })
 }
+
+test(
+  'the embedded export page works from file:// and loads only its own files',
+  { timeout: 600_000 },
+  async () => {
+    const outputDirectory = path.join(prebuildDirectory, 'embedded')
+    const bundlePath = path.join(outputDirectory, 'main.jsbundle')
+    runExpo(
+      'export:embed',
+      '--platform',
+      'ios',
+      '--dev',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      bundlePath,
+      '--assets-dest',
+      outputDirectory,
+    )
+    const { outcome, outputByteCount, requestedUrls } = await runExportPage(
+      findFile(path.join(outputDirectory, 'www.bundle'), '.html'),
+    )
+
+    assert.equal(outcome, 'success')
+    assert.ok(outputByteCount > 1000)
+    assert.deepEqual(
+      requestedUrls.filter((url) => !/^file:.*\/www\.bundle\//.test(url)),
+      [],
+    )
+  },
+)
 
 test('an Android release has no network, storage, overlay or backup', async () => {
   const { application, permissions } = await readManifest('main')
