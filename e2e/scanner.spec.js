@@ -7,11 +7,11 @@ function addStrips(app, firstStrip, count) {
 }
 
 async function scrollToRow(app, name) {
-  await app.testId('box-row').first().hover()
   await expect(async () => {
-    await app.page.mouse.wheel(0, 200)
-    await expect(app.row(name)).toBeInViewport({ timeout: 200 })
+    await app.testId('box-row').last().scrollIntoViewIfNeeded()
+    await expect(app.row(name)).toBeAttached({ timeout: 500 })
   }).toPass({ intervals: [0] })
+  await app.row(name).scrollIntoViewIfNeeded()
 }
 
 test('a row that changed off screen is current when scrolled into view', async ({ app }) => {

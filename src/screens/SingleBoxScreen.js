@@ -16,19 +16,19 @@ import {
 } from '../components'
 import { useBoxSummary, useRouteBoxId } from '../hooks'
 import { checkIdentity, selectIsSwapped, toggleBoxSides } from '../redux'
-import { LOST_BOARD_OPACITY, RADIUS } from '../theme'
+import { LOST_BOARD_OPACITY } from '../theme'
 
 const BOARD_MARGIN = 12
 const MIN_WIDTH_FOR_RECORD_IN_BAR = 560
 
 const Repeater = ({ boxId, status, swapped, size: { width, height } }) => {
   const bandHeight = Math.round(Math.min(Math.max(height * 0.09, 36), 80))
-  const boardSize = { width, height: height - bandHeight }
+  const boardSize = { width: width - 2 * BOARD_MARGIN, height: height - bandHeight }
 
   return (
     <>
       <PresenceFade testID="scoreboard" boxId={boxId}>
-        <View style={[boardSize, status?.kind === 'lost' && styles.lostBoard]}>
+        <View style={[styles.board, boardSize, status?.kind === 'lost' && styles.lostBoard]}>
           <Scoreboard boxId={boxId} swapped={swapped} {...boardSize} footerHeight={bandHeight} />
         </View>
       </PresenceFade>
@@ -95,7 +95,7 @@ const SingleBoxScreen = ({ navigation }) => {
       footer={!isRecordInBar && <View style={styles.footer}>{recordButton}</View>}
     >
       <IdentityNotice boxId={boxId} />
-      <Measured style={styles.board}>
+      <Measured style={styles.repeater}>
         {(size) => <Repeater boxId={boxId} status={status} swapped={swapped} size={size} />}
       </Measured>
     </RepeaterScreen>
@@ -103,11 +103,12 @@ const SingleBoxScreen = ({ navigation }) => {
 }
 
 const styles = StyleSheet.create({
-  board: { margin: BOARD_MARGIN, marginBottom: 8 },
+  repeater: { marginTop: BOARD_MARGIN },
+  board: { marginHorizontal: BOARD_MARGIN },
   lostBoard: { opacity: LOST_BOARD_OPACITY },
-  band: { position: 'absolute', bottom: 0, borderRadius: RADIUS, overflow: 'hidden' },
+  band: { position: 'absolute', bottom: 0 },
   recordInBar: { marginHorizontal: 8 },
-  footer: { marginHorizontal: BOARD_MARGIN, marginBottom: BOARD_MARGIN },
+  footer: { margin: BOARD_MARGIN },
 })
 
 export default SingleBoxScreen

@@ -23,15 +23,16 @@ const Picture = memo(function Picture({ name }) {
 })
 
 /** A row's text is drawn first. A recycled row hides its old picture until the new one follows. */
-const Thumbnail = ({ name, styles }) => {
-  const deferredName = useDeferredValue(name, null)
-  return <View style={styles.thumbnail}>{deferredName === name && <Picture name={name} />}</View>
-}
+const Thumbnail = ({ name }) => useDeferredValue(name, null) === name && <Picture name={name} />
 
 const Checkbox = ({ isSelected }) => {
   const { colors } = useTheme()
+  const styles = useStyles()
+  const icon = isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'
   return (
-    <Icon name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'} color={colors.primary} />
+    <View style={styles.checkbox}>
+      <Icon name={icon} color={colors.primary} />
+    </View>
   )
 }
 
@@ -64,8 +65,10 @@ const RecordingRow = ({ recording, tagsById, t, isSelected, onToggle }) => {
       onPress={() => (isSelecting ? onToggle(id) : navigation.navigate('Recording', { id }))}
       onLongPress={() => onToggle(id)}
     >
-      {isSelecting && <Checkbox isSelected={isSelected} />}
-      <Thumbnail name={recording.thumbUri} styles={styles} />
+      <View style={styles.thumbnail}>
+        <Thumbnail name={recording.thumbUri} />
+        {isSelecting && <Checkbox isSelected={isSelected} />}
+      </View>
       <View style={styles.texts}>
         <View style={styles.heading}>
           <Text numberOfLines={2} style={styles.title}>
@@ -76,7 +79,11 @@ const RecordingRow = ({ recording, tagsById, t, isSelected, onToggle }) => {
         <Text style={styles.details}>{details.join(' · ')}</Text>
         <View style={styles.tags}>
           {tagNames.map((name, index) => (
-            <Text key={index} numberOfLines={1} style={styles.tag}>
+            <Text
+              key={index}
+              numberOfLines={1}
+              style={[styles.tag, isSelected && styles.selectedTag]}
+            >
               {name}
             </Text>
           ))}
@@ -97,6 +104,14 @@ const useStyles = themedStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surfaceVariant,
   },
+  checkbox: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: 3,
+    borderBottomRightRadius: 10,
+    backgroundColor: colors.surface,
+  },
   texts: { flex: 1, gap: 3 },
   heading: { flexDirection: 'row', gap: 8 },
   title: { ...typefaces.strong, flex: 1, fontSize: 17, lineHeight: 24, color: colors.onSurface },
@@ -113,6 +128,7 @@ const useStyles = themedStyles((colors) => ({
     color: colors.onPrimaryContainer,
     backgroundColor: colors.primaryContainer,
   },
+  selectedTag: { backgroundColor: colors.surface },
 }))
 
 export default memo(RecordingRow)

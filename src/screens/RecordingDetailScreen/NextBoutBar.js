@@ -1,13 +1,12 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useNavigation, useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { ActionButton } from '../../components'
-import { row, themedStyles } from '../../theme'
+import { row } from '../../theme'
 
 /** What a parent does straight after Stop. It is shown only then. */
 const NextBoutBar = ({ openDialog }) => {
   const { t } = useTranslation()
-  const styles = useStyles()
   const navigation = useNavigation()
 
   if (!useRoute().params.isJustRecorded) return null
@@ -30,9 +29,9 @@ const NextBoutBar = ({ openDialog }) => {
   )
 }
 
-const useStyles = themedStyles((colors) => ({
-  bar: { ...row, justifyContent: 'center', gap: 8, padding: 6, backgroundColor: colors.background },
+const styles = StyleSheet.create({
+  bar: { ...row, justifyContent: 'center', gap: 8, padding: 6 },
   button: { flexShrink: 1, paddingHorizontal: 16 },
-}))
+})
 
 export default NextBoutBar

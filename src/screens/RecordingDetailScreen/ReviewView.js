@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { View } from 'react-native'
+import { ThemeProvider } from 'react-native-paper'
 import { Screen } from '../../components'
-import { fill, GUTTER, readableColumn, themedStyles } from '../../theme'
+import { fill, GUTTER, readableColumn, themedStyles, themes } from '../../theme'
 import CueList from './CueList'
 import { SideRail, TOP_BAND_HEIGHT, TopBand } from './LandscapeControls'
 import NextBoutBar from './NextBoutBar'
@@ -67,7 +68,7 @@ const ReviewView = ({ recording, openDialog, size }) => {
           <View style={stageSize ?? fill}>
             <Stage review={review} getBoutAt={getBoutAt} />
           </View>
-          {isSideways ? nextBoutBar : controls}
+          {isSideways ? <ThemeProvider theme={themes.dark}>{nextBoutBar}</ThemeProvider> : controls}
         </View>
         {isSideways ? (
           sidewaysPanel

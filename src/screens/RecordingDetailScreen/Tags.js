@@ -1,16 +1,23 @@
 import { StyleSheet, View } from 'react-native'
 import { useTranslation } from 'react-i18next'
+import { useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { ActionButton, Chip, ChipRow } from '../../components'
+import { ActionButton, Chip, ChipRow, IconAction } from '../../components'
 import { useDoubleTapGuard } from '../../hooks'
 import { selectTagsById, untagRecording } from '../../redux'
 import { row } from '../../theme'
 
 const Tags = ({ recording, openDialog }) => {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const dispatch = useDispatch()
   const tagsById = useSelector(selectTagsById)
   const runUnlessDoubleTap = useDoubleTapGuard()
+  const addButtonProps = {
+    icon: 'tag-plus-outline',
+    label: t('player.addTag'),
+    onPress: () => openDialog({ name: 'addTag' }),
+  }
 
   return (
     <View style={styles.tags}>
@@ -26,11 +33,11 @@ const Tags = ({ recording, openDialog }) => {
           />
         ))}
       </ChipRow>
-      <ActionButton
-        icon="tag-plus-outline"
-        label={t('player.addTag')}
-        onPress={() => openDialog({ name: 'addTag' })}
-      />
+      {recording.tagIds.length > 1 ? (
+        <IconAction {...addButtonProps} color={colors.primary} />
+      ) : (
+        <ActionButton {...addButtonProps} />
+      )}
     </View>
   )
 }
