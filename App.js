@@ -27,7 +27,7 @@ SplashScreen.preventAutoHideAsync()
 
 const Stack = createStackNavigator()
 
-// A swipe from the edge would fight with scrubbing, and with a hand that holds the camera.
+// A swipe from the edge would conflict with scrubbing, and with the hand that holds the camera.
 const NO_SWIPE_BACK = { gestureEnabled: false }
 // With no transition, a replaced player is released before the camera needs the iOS microphone.
 const RECORDER_OPTIONS = { ...NO_SWIPE_BACK, animation: 'none' }

@@ -25,6 +25,11 @@ const FOUNDATIONS = [
   'emitter.js',
 ]
 
+// Expo's preset declares every browser global, which hides a missing import of StyleSheet or Text.
+const BROWSER_ONLY_GLOBALS = Object.keys(globals.browser).filter(
+  (name) => !(name in globals['shared-node-browser']) && !name.endsWith('AnimationFrame'),
+)
+
 const inSource = (names) => names.map((name) => `./src/${name}`)
 
 const zones = [
@@ -75,7 +80,7 @@ module.exports = defineConfig([
     files: ['src/**', 'App.js', 'index.js'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'fetch', '__DEV__'],
+      'no-restricted-globals': ['error', ...BROWSER_ONLY_GLOBALS, 'navigator', 'fetch', '__DEV__'],
       'no-restricted-imports': ['error', { patterns: [ownBarrel] }],
       'no-restricted-syntax': ['error', colourLiteral, discardedError],
     },

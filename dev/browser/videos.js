@@ -23,6 +23,8 @@ export function createVideos(disk) {
         () => 0,
       ),
 
+    setCameraInUse() {},
+
     async createThumbnail(videoUri, atMs) {
       const video = await load(videoUri)
       video.currentTime = atMs / 1000

@@ -49,12 +49,6 @@ export function getLight({ lights }, side) {
   return lights[FIELDS[side].off] ? 'offTarget' : null
 }
 
-/** The lamp that came on between two states, if any. */
-export function getRisenLight(previousBout, nextBout, side) {
-  const light = getLight(nextBout, side)
-  return light === getLight(previousBout, side) ? null : light
-}
-
 /** Whose score differs: 'left', 'right', 'both' or null. */
 export function getChangedScoreSide(previousBout, nextBout) {
   const right = previousBout.rightScore !== nextBout.rightScore
@@ -98,14 +92,4 @@ export function isTimeUp(bout) {
 export function getClockPhase(bout) {
   if (bout.breakMs !== null && !isTimeUp(bout)) return 'break'
   return bout.priority ? 'priority' : 'period'
-}
-
-/** Whether the referee reset the box, as opposed to taking back the only point. */
-export function isCleared(previousBout, nextBout) {
-  if (getTotalScore(nextBout) > 0 || getTotalScore(previousBout) === 0) return false
-  return (
-    getTopScore(previousBout) > 1 ||
-    nextBout.clockMs > previousBout.clockMs ||
-    nextBout.period < previousBout.period
-  )
 }

@@ -1,5 +1,5 @@
 import { compareBoxIds } from './boxId'
-import { UNLISTED_AFTER_MS } from './presence'
+import { FADING_AFTER_MS, UNLISTED_AFTER_MS } from './presence'
 import { createTracker, getLiveBout } from './tracker'
 
 export const MAX_LISTED_BOXES = 200
@@ -17,7 +17,8 @@ export function createBoxViews({ publisher, subscriptions, isWatched, getTargetS
     const tracker = trackers.get(boxId)
     for (const { onReading } of subscriptions.listSubscribers(boxId)) {
       onReading?.({
-        timestampMs,
+        // Timers stop while Android pauses the app, so a signal loss can be noticed late.
+        timestampMs: Math.min(timestampMs, (tracker?.lastAdvertMs ?? Infinity) + FADING_AFTER_MS),
         bout: tracker ? getLiveBout(tracker.view) : null,
         reading: tracker?.reading,
       })
@@ -46,6 +47,7 @@ export function createBoxViews({ publisher, subscriptions, isWatched, getTargetS
   return {
     updateView,
     removeBox,
+    markDiscontinuity: (boxId) => trackers.get(boxId)?.markDiscontinuity(),
     getLastAdvertMs: (boxId) => trackers.get(boxId)?.lastAdvertMs ?? -Infinity,
 
     /** Returns false if the advert was ignored because the list is full. */

@@ -4,7 +4,7 @@ import { SECOND } from '../time'
 import { getTwinNumber } from './boxId'
 import { createBoxViews } from './boxViews'
 import { createAddressRegistry } from './identity/addressRegistry'
-import { isRoutineAdvert, recordAdvert } from './identity/source'
+import { isRoutineAdvert, recordAdvert, showsSameBout } from './identity/source'
 import { getLastConfirmedSource } from './identity/stripGroup'
 import { decodePayload, hasBoxCompanyId } from './payload'
 import { createPublisher } from './publisher'
@@ -49,8 +49,9 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
     if (!views.addAdvert(source.box.id, advert, source.rssi)) counters.ignored++
   }
 
-  function handleSourceAssigned({ source }) {
-    subscriptions.assignAddress(source.address, source.box.id)
+  function handleSourceAssigned({ id, source, anchor }) {
+    if (source !== anchor && !showsSameBout(anchor, source)) views.markDiscontinuity(id)
+    subscriptions.assignAddress(source.address, id)
     const adverts = source.bufferedAdverts.splice(0)
     if (adverts.length === 0 && source.firstAdvert) adverts.push(source)
     adverts.forEach((advert) => deliverAdvert(source, advert))

@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal'
 import { createBoutDisplay } from './displayedBout'
-import { FADING_AFTER_MS, getPresence, isInRange } from './presence'
+import { FADING_AFTER_MS, getPresence, isInRange, LOST_AFTER_MS } from './presence'
 import { getSignalBars } from './signal'
 import { createStatusMonitor } from './status/statusMonitor'
 
@@ -34,8 +34,9 @@ export function getLiveBout({ bout, presence }) {
 
 /** Derives one box's view from its adverts. The view is computed only by `updateView`. */
 export function createTracker() {
-  const display = createBoutDisplay()
   const statusMonitor = createStatusMonitor()
+  let display = createBoutDisplay()
+  let isDiscontinuous = false
   let rssi = null
   let viewExpiryMs = -Infinity
 
@@ -44,14 +45,22 @@ export function createTracker() {
     reading: null,
     lastAdvertMs: -Infinity,
 
+    /** Treats the next advert as following a gap, because it may be from another box. */
+    markDiscontinuity() {
+      isDiscontinuous = true
+    },
+
     /** Returns false for an advert that only repeats the previous one. */
     addAdvert({ reading, timestampMs }, averageRssi) {
       const silenceMs = tracker.reading ? timestampMs - tracker.lastAdvertMs : 0
-      const gapMs = silenceMs >= FADING_AFTER_MS ? silenceMs : 0
+      const gapMs = silenceMs >= FADING_AFTER_MS || isDiscontinuous ? Math.max(silenceMs, 1) : 0
+      isDiscontinuous = false
       tracker.lastAdvertMs = timestampMs
       rssi = averageRssi
       if (reading === tracker.reading && gapMs === 0) return false
       tracker.reading = reading
+      // A score that changed at an unknown time is not highlighted as new.
+      if (gapMs >= LOST_AFTER_MS) display = createBoutDisplay()
       display.addReading(reading, timestampMs)
       statusMonitor.addReading(reading, timestampMs, gapMs)
       return true

@@ -94,13 +94,24 @@ async function areBothGranted(getCameraPermission, getMicrophonePermission) {
   return (await getCameraPermission()).granted && (await getMicrophonePermission()).granted
 }
 
+function hasAccess() {
+  return areBothGranted(Camera.getCameraPermissionsAsync, Camera.getMicrophonePermissionsAsync)
+}
+
+// A request pauses an Android app, and so restarts its Bluetooth scan.
+async function requestAccess() {
+  if (await hasAccess()) return true
+  return areBothGranted(
+    Camera.requestCameraPermissionsAsync,
+    Camera.requestMicrophonePermissionsAsync,
+  )
+}
+
 /** @type {Camera} */
 export const camera = {
   Viewfinder,
-  hasAccess: () =>
-    areBothGranted(Camera.getCameraPermissionsAsync, Camera.getMicrophonePermissionsAsync),
-  requestAccess: () =>
-    areBothGranted(Camera.requestCameraPermissionsAsync, Camera.requestMicrophonePermissionsAsync),
+  hasAccess,
+  requestAccess,
   openSettings: () => Linking.openSettings(),
   // Android reports the background for a mere dialog, and ends the recording itself when it must.
   mustStopInBackground: () => Platform.OS !== 'android',

@@ -9,7 +9,7 @@ import { PlayerView } from './player'
 import { createScreen } from './screen'
 import { createSharing } from './sharing'
 import { sqlite } from './sqlite'
-import { videos } from './videos'
+import { createVideos } from './videos'
 
 /**
  * Everything that the app needs from a device. An entry passes one to `createAppCore`.
@@ -41,7 +41,7 @@ export function createDevice() {
     screen: createScreen(),
     sharing: createSharing(),
     sqlite,
-    videos,
+    videos: createVideos(),
     keyValueStorage: AsyncStorage,
     createId: randomUUID,
   }

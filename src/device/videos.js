@@ -9,12 +9,15 @@ import { createErrorLogger } from '../logger'
  * @property {(uri: string) => Promise<number>} readDuration In ms, or 0 if it cannot be played.
  * @property {(uri: string, timeMs: number) => Promise<object>} createThumbnail Resolves to the
  *   `{ uri, width, height }` of a JPEG in the cache.
+ * @property {(isInUse: boolean) => void} setCameraInUse While it is, `readDuration` waits, because
+ *   on iOS any player keeps the microphone from the camera.
  */
 
 const LOAD_TIMEOUT_MS = 10 * SECOND
 const RETRY_DELAY_MS = 500
 
-async function loadDuration(uri) {
+/** Resolves to null if `signal` aborts first. */
+async function loadDuration(uri, signal) {
   const player = createVideoPlayer(uri)
   let subscriptions = []
   let timer
@@ -22,6 +25,7 @@ async function loadDuration(uri) {
     return await new Promise((resolve, reject) => {
       const timeoutError = new Error(`Loading ${uri} timed out after ${LOAD_TIMEOUT_MS} ms`)
       timer = setTimeout(() => reject(timeoutError), LOAD_TIMEOUT_MS)
+      signal.addEventListener('abort', () => resolve(null))
       subscriptions = [
         player.addListener('sourceLoad', ({ duration }) => {
           if (duration > 0) resolve(Math.round(duration * SECOND))
@@ -39,24 +43,42 @@ async function loadDuration(uri) {
   }
 }
 
-/** Waits at least RETRY_DELAY_MS, and for as long as the app is in the background. */
-async function waitBeforeRetry() {
-  do {
-    await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
-  } while (AppState.currentState === 'background')
-}
+/** @returns {Videos} */
+export function createVideos() {
+  // Aborted for as long as the camera is in use.
+  let loadController = new AbortController()
 
-/** @type {Videos} */
-export const videos = {
-  async readDuration(uri) {
-    const tryLoading = () => loadDuration(uri).catch(createErrorLogger(`Loading ${uri}`, 0))
-    const durationMs = await tryLoading()
-    if (durationMs) return durationMs
-    // iOS can fail to load a valid file in the background or just after a phone call.
+  async function waitBeforeRetry() {
+    do {
+      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
+    } while (AppState.currentState === 'background' || loadController.signal.aborted)
+  }
+
+  async function tryLoading(uri) {
+    const { signal } = loadController
+    const durationMs = signal.aborted
+      ? null
+      : await loadDuration(uri, signal).catch(createErrorLogger(`Loading ${uri}`, 0))
+    if (durationMs !== null) return durationMs
     await waitBeforeRetry()
-    return tryLoading()
-  },
+    return tryLoading(uri)
+  }
 
-  createThumbnail: (uri, timeMs) =>
-    getThumbnailAsync(uri, { time: Math.round(timeMs), quality: 0.5 }),
+  return {
+    async readDuration(uri) {
+      const durationMs = await tryLoading(uri)
+      if (durationMs) return durationMs
+      // iOS can fail to load a valid file in the background or just after a phone call.
+      await waitBeforeRetry()
+      return tryLoading(uri)
+    },
+
+    createThumbnail: (uri, timeMs) =>
+      getThumbnailAsync(uri, { time: Math.round(timeMs), quality: 0.5 }),
+
+    setCameraInUse(isInUse) {
+      if (isInUse) loadController.abort()
+      else if (loadController.signal.aborted) loadController = new AbortController()
+    },
+  }
 }

@@ -2,6 +2,7 @@ import { BarlowSemiCondensed_700Bold } from '@expo-google-fonts/barlow-semi-cond
 import { Asset } from 'expo-asset'
 import isEqual from 'fast-deep-equal'
 import i18n from '../i18n'
+import { createErrorLogger } from '../logger'
 import { createPlanBoutLookup } from '../recordings'
 import { buildOverlayShapes, getOverlaySize, OVERLAY_MARGIN_SHARE } from '../scoreboard'
 import darkColors from '../theme/dark'
@@ -17,7 +18,7 @@ async function loadFont() {
 
 /** Resolves to `paintOverlay(videoMs)`, which draws on `context`. The band is redrawn only when it changes. */
 export async function createOverlayPainter(context, { plan, rows, recording, language }) {
-  await loadFont()
+  await loadFont().catch(createErrorLogger('Loading the overlay font'))
   const picture = context.canvas
   const size = getOverlaySize(picture)
   const left = Math.round((picture.width - size.width) / 2)

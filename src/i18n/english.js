@@ -146,7 +146,7 @@ export default {
     duplicate: 'Another box has this label',
     colour: 'Colour',
     watch: 'Watch this box',
-    places: '{{used}} of {{max}} places used',
+    watchCount: '{{used}} of {{max}} places used',
     gridTarget: 'Same as the grid',
     forget: 'Forget this box',
     forgetQuestion: 'Forget {{name}}?',

@@ -148,7 +148,7 @@ export default {
     duplicate: 'Un autre boîtier porte ce nom',
     colour: 'Couleur',
     watch: 'Suivre ce boîtier',
-    places: 'Places prises : {{used}} sur {{max}}',
+    watchCount: 'Places prises : {{used}} sur {{max}}',
     gridTarget: 'Comme la grille',
     forget: 'Oublier ce boîtier',
     forgetQuestion: 'Oublier {{name}} ?',

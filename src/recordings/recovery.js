@@ -6,6 +6,7 @@ import { readRows } from './storage/timelineRows'
 import {
   claimVideo,
   eraseRecordings,
+  findCameraFile,
   getRecordingId,
   listVideoNames,
   moveCameraFile,
@@ -17,7 +18,8 @@ import {
  */
 export async function collectDrafts({ files, createId }, recordings) {
   const drafts = recordings.filter(({ status }) => status === 'draft')
-  for (const draft of drafts) await claimVideo(files, draft)
+  for (const draft of drafts)
+    await claimVideo(files, { id: draft.id, cameraUri: findCameraFile(files, draft)?.uri })
   for (const { uri } of files.listCameraFiles()) await moveCameraFile(files, createId(), uri)
 
   const knownIds = new Set(recordings.map(({ id }) => id))

@@ -22,7 +22,10 @@ export async function moveCameraFile(files, id, cameraUri) {
   return videoUri
 }
 
-/** Returns the camera file that appeared after `draft` started. It does not rely on the clock. */
+/**
+ * Returns the camera file that appeared after `draft` started. It does not rely on the clock.
+ * Call it only before the next recording can start.
+ */
 export function findCameraFile(files, draft) {
   const newFiles = files
     .listCameraFiles()
@@ -31,11 +34,10 @@ export function findCameraFile(files, draft) {
 }
 
 /** Returns the name of the video of `draft`, moving it out of the cache if needed, or null. */
-export async function claimVideo(files, draft) {
-  const videoUri = listVideoNames(files).find((name) => getRecordingId(name) === draft.id)
+export async function claimVideo(files, { id, cameraUri }) {
+  const videoUri = listVideoNames(files).find((name) => getRecordingId(name) === id)
   if (videoUri) return videoUri
-  const cameraUri = draft.cameraUri ?? findCameraFile(files, draft)?.uri
-  return cameraUri ? moveCameraFile(files, draft.id, cameraUri) : null
+  return cameraUri ? moveCameraFile(files, id, cameraUri) : null
 }
 
 /** The rows are deleted last, so that the next launch can finish an interrupted erase. */

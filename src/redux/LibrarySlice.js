@@ -31,7 +31,7 @@ const librarySlice = createSlice({
       recordings.setAll(state.recordings, payload.recordings)
       tags.setAll(state.tags, payload.tags)
     },
-    libraryRefused(state, { payload: status }) {
+    libraryOpenFailed(state, { payload: status }) {
       state.status = status
     },
     recordingSaved(state, { payload: recording }) {
@@ -63,7 +63,7 @@ const librarySlice = createSlice({
 
 export const {
   libraryOpened,
-  libraryRefused,
+  libraryOpenFailed,
   recordingSaved,
   recordingChanged,
   recordingsRemoved,

@@ -33,6 +33,19 @@ function createProfile(id, createdAt) {
   }
 }
 
+/** The choices in `movedProfile` are the newer ones, and `existingProfile` supplies the rest. */
+function mergeProfiles(movedProfile, existingProfile = movedProfile) {
+  const { colour, isColourChosen, watched, order } = movedProfile
+  return {
+    ...existingProfile,
+    ...(isColourChosen && { colour, isColourChosen }),
+    ...(watched && !existingProfile.watched && { watched, order }),
+    stripLabel: movedProfile.stripLabel ?? existingProfile.stripLabel,
+    targetScore: movedProfile.targetScore ?? existingProfile.targetScore,
+    swappedUntil: movedProfile.swappedUntil ?? existingProfile.swappedUntil,
+  }
+}
+
 const profilesSlice = createSlice({
   name: 'profiles',
   initialState: { byId: {} },
@@ -51,12 +64,8 @@ const profilesSlice = createSlice({
       delete byId[id]
     },
     profileMoved({ byId }, { payload: { previousId, nextId } }) {
-      const movedProfile = byId[previousId]
-      const existingProfile = byId[nextId]
-      if (!movedProfile) return
-      const stripLabel = existingProfile?.stripLabel ?? movedProfile.stripLabel
-      const keepsExisting = existingProfile && (existingProfile.watched || !movedProfile.watched)
-      byId[nextId] = { ...(keepsExisting ? existingProfile : movedProfile), id: nextId, stripLabel }
+      if (!byId[previousId]) return
+      byId[nextId] = { ...mergeProfiles(byId[previousId], byId[nextId]), id: nextId }
       delete byId[previousId]
     },
     watchReordered({ byId }, { payload: ids }) {

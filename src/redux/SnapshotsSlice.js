@@ -18,6 +18,7 @@ export const { snapshotsReplaced } = snapshotsSlice.actions
 export const SNAPSHOTS_FORMAT = {
   key: 'snapshots',
   version: 1,
+  parentKey: 'profiles',
   isSilent: true,
   parse: ({ byId }) => parseEntities(byId, isValidSnapshot),
 }

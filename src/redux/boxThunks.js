@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon'
 import { MAX_WATCHED } from '../boxes'
 import i18n, { getBoxName } from '../i18n'
+import { SECOND } from '../time'
 import { askWhichIsWhich } from './feedThunks'
 import { selectIsUnconfirmed } from './LiveSlice'
 import {
@@ -13,6 +14,8 @@ import {
   watchReordered,
 } from './ProfilesSlice'
 import { toastRaised } from './ToastSlice'
+
+const MAX_UNDO_DELAY_MS = 30 * SECOND
 
 /** Returns whether the Watch set can hold `boxId`, and shows a toast if it cannot. */
 export function checkWatchCapacity(boxId) {
@@ -71,9 +74,14 @@ function restoreTile(boxId, index) {
 }
 
 export function unwatchBox(boxId) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { feed }) => {
+    let currentId = boxId
+    const unsubscribe = feed.subscribe(boxId, { onIdChange: (nextId) => (currentId = nextId) })
+    setTimeout(unsubscribe, MAX_UNDO_DELAY_MS)
+
+    const index = selectWatchedIds(getState()).indexOf(boxId)
     const name = getBoxName(i18n.t, boxId, selectProfile(getState(), boxId).stripLabel)
-    const undoAction = restoreTile(boxId, selectWatchedIds(getState()).indexOf(boxId))
+    const undoAction = () => dispatch(restoreTile(currentId, index))
     dispatch(profileChanged(boxId, { watched: false }))
     dispatch(toastRaised('removed', { values: { name }, undoAction }))
   }

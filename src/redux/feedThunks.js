@@ -31,7 +31,7 @@ export function startListening() {
   }
 }
 
-/** Tells the feed about every box from an earlier launch. Dispatch it once per process. */
+/** Restores the boxes of earlier launches into the feed. Dispatch it once per process. */
 export function restoreKnownBoxes() {
   return (dispatch, getState, { feed }) => {
     // Version 1 profiles hold their address themselves.

@@ -3,7 +3,7 @@ import { createErrorLogger, logError } from '../logger'
 import { isPlayable, recoverDraft, retryUnplayable } from '../recordings'
 import {
   libraryOpened,
-  libraryRefused,
+  libraryOpenFailed,
   recordingChanged,
   recordingSaved,
   recordingsRemoved,
@@ -65,7 +65,7 @@ export function openLibrary() {
       dispatch(runRecovery(contents))
     } catch (error) {
       logError('Opening the library', error)
-      dispatch(libraryRefused(error instanceof NewerFormatError ? 'tooNew' : 'unreadable'))
+      dispatch(libraryOpenFailed(error instanceof NewerFormatError ? 'tooNew' : 'unreadable'))
     }
   }
 }

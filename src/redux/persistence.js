@@ -9,6 +9,7 @@ import { reportError, toastRaised } from './ToastSlice'
  * @property {number} version
  * @property {(stored: object) => { state: object, isDamaged: boolean }} parse Migrates `stored`,
  *   and returns its valid part.
+ * @property {string} [parentKey] This slice is read-only whenever that one is.
  * @property {boolean} [isSilent] Failures are logged but not shown, as the user made no change.
  */
 
@@ -25,10 +26,9 @@ export function parseEntities(storedById, isValid, defaults) {
  * Keeps a slice in key-value storage. Damaged text is copied to a `damaged:` key before it is
  * replaced. A key whose read failed, or that a newer release wrote, is never written.
  */
-export function persistSlice(reducer, format, { storage, dispatch }) {
-  const { key, version, parse, isSilent } = format
+export function persistSlice(reducer, format, { storage, dispatch, readOnlyKeys }) {
+  const { key, version, parse, parentKey, isSilent } = format
   const storageKey = `persist:${key}`
-  let isReadOnly = false
 
   function showToast(message) {
     if (!isSilent) dispatch(toastRaised(message))
@@ -58,12 +58,12 @@ export function persistSlice(reducer, format, { storage, dispatch }) {
       return state
     } catch (error) {
       logError(`Reading ${storageKey}`, error)
-      isReadOnly = true
+      readOnlyKeys.add(key)
     }
   }
 
   async function writeText(_key, text) {
-    if (isReadOnly) return showToast('readFailed')
+    if (readOnlyKeys.has(key) || readOnlyKeys.has(parentKey)) return showToast('readFailed')
     try {
       await storage.setItem(storageKey, text)
     } catch (error) {

@@ -16,7 +16,7 @@ import profilesReducer, {
   selectTargetScore,
 } from './ProfilesSlice'
 import settingsReducer, { SETTINGS_FORMAT } from './SettingsSlice'
-import { removeTemporaryFiles } from './shareThunks'
+import { startTemporaryFileCleanup } from './shareThunks'
 import snapshotsReducer, { SNAPSHOTS_FORMAT } from './SnapshotsSlice'
 import toastReducer, { reportError, toastRaised } from './ToastSlice'
 
@@ -51,7 +51,7 @@ export function createAppCore(device) {
   )
   const services = { ...device, database, feed, library, recorder }
 
-  const persistence = { storage: device.keyValueStorage, dispatch }
+  const persistence = { storage: device.keyValueStorage, dispatch, readOnlyKeys: new Set() }
   const store = configureStore({
     reducer: {
       settings: persistSlice(settingsReducer, SETTINGS_FORMAT, persistence),
@@ -77,7 +77,7 @@ export function createAppCore(device) {
   const persistor = persistStore(store, null, () => {
     dispatch(restoreKnownBoxes())
     dispatch(openLibrary())
-    dispatch(removeTemporaryFiles())
+    dispatch(startTemporaryFileCleanup())
   })
 
   return { store, persistor, services }

@@ -111,6 +111,14 @@ describe('a renumbered box', () => {
     expect(harness.getScoresByLabel()).toEqual({ Leo: 'lost', Five: '9-0' })
   })
 
+  test('that is a twin takes its profile along just after a rotation', () => {
+    harness.advertise(1000, FIRST_TWIN, createSecondTwin(1))
+    harness.setLabel('SkF:1 #2', 'Leo')
+    harness.advertise(3000, FIRST_TWIN, { ...createSecondTwin(1), address: 'B2' })
+    harness.advertise(6000, FIRST_TWIN, { ...createSecondTwin(5), address: 'B2' })
+    expect(harness.getScoresByLabel()).toEqual({ Leo: '9-0' })
+  })
+
   test('gives the plain ID to the twin that stays', () => {
     harness.advertise(1000, FIRST_TWIN, createSecondTwin(1))
     harness.setLabel('SkF:1', 'Maya')

@@ -24,6 +24,11 @@ test.each([10, 30, 60, 1200])(
   },
 )
 
+test('three twins are silently wrong after at most 1% of 30 s walks', () => {
+  const options = { seed: 3, trialCount: 100, gapMs: 30_000, isWalking: true }
+  expect(simulateThreeTwins(options).wrong).toBeLessThanOrEqual(1)
+})
+
 test('three twins need a question after under 20% of 10 s gaps', () => {
   expect(simulateThreeTwins({ seed: 3, trialCount: 100, gapMs: 10_000 }).asked).toBeLessThan(20)
 })

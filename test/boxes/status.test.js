@@ -83,6 +83,7 @@ describe.each(Object.entries({
     ['29 s of fault at 10–7 with no target', null, [[29, { ...LEFT_FAULT, score: '10-7' }]]],
     ['31 s of fault at 10–7 with no target', 'check', [[31, { ...LEFT_FAULT, score: '10-7' }]]],
     ['unplugging at a relay change', null, [[7, { ...LEFT_FAULT, score: '20-17' }]], 45],
+    ['a fault in mid-relay at a multiple of five', 'check', [[6, { ...LEFT_FAULT, score: '20-19', period: 5 }]], 45],
     ['unplugging in the break', 'break', [[7, { ...LEFT_FAULT, onBreak: true, clockRunning: true }]]],
     ['unplugging after a last touch that was not entered', null, [[1, { score: '4-2' }], [2, { score: '4-2', hitLeft: ON_TARGET }], [12, { ...LEFT_FAULT, score: '4-2' }]], 5],
     ['unplugging after a bout', 'finished', [[100, { ...LEFT_FAULT, score: '15-12' }]], 15],
@@ -94,4 +95,12 @@ describe.each(Object.entries({
   test.each(cases)('%s gives %s', (...[, expected, steps, targetScore]) => {
     expect(getStatusAfter(steps, targetScore)).toBe(expected)
   })
+})
+
+test('a score that changed while the phone was locked is not highlighted', () => {
+  const harness = createFeedHarness()
+  harness.advertise(1000, MID_BOUT)
+  harness.lockPhone(60_000)
+  harness.advertise(1000, { score: '4-2' })
+  expect(harness.views['SkF:1'].bout).toMatchObject({ leftScore: 4, highlight: null })
 })

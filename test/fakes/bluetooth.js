@@ -6,8 +6,8 @@ import { phone } from './phone'
 const SLOWED_AFTER_MS = 2 * 60_000
 const MUTED_AFTER_MS = 10 * 60_000
 
-function errorOnStart() {
-  const recentStarts = radio.starts.filter(({ at }) => performance.now() - at <= 30_000)
+function getStartErrorCode() {
+  const recentStarts = radio.starts.filter(({ startMs }) => performance.now() - startMs <= 30_000)
   if (radio.state !== 'PoweredOn') return radio.state === 'PoweredOff' ? 102 : 103
   if (radio.isLocationOff) return 601
   return recentStarts.length > 5 || radio.failingStarts-- > 0 ? 600 : null
@@ -24,9 +24,9 @@ NativeModules.BlePlx = {
   stopDeviceScan: async () => void (radio.scan = null),
 
   async startDeviceScan(uuids, options) {
-    const scan = { uuids, ...options, at: performance.now(), heard: new Map() }
+    const scan = { uuids, ...options, startMs: performance.now(), lastDeliveryMs: new Map() }
     radio.starts.push(scan)
-    const errorCode = errorOnStart()
+    const errorCode = getStartErrorCode()
     radio.scan = errorCode ? null : scan
     if (!errorCode) return
     setTimeout(
@@ -36,7 +36,7 @@ NativeModules.BlePlx = {
   },
 }
 
-function pretendToBe(OS, Version) {
+function setPlatform(OS, Version) {
   Platform.OS = OS
   Object.defineProperty(Platform, 'Version', { value: Version, configurable: true })
 
@@ -45,19 +45,19 @@ function pretendToBe(OS, Version) {
     radio.prompts.push(names.map((name) => name.split('.').at(-1)))
     phone.setAppState('background')
     await new Promise((resolve) => setTimeout(resolve, 500))
-    radio.granted = names.filter((name) => !radio.refuses?.test(name))
+    radio.granted = names.filter((name) => !radio.deniedPattern?.test(name))
     phone.setAppState('active')
   }
 }
 
 export const radio = {
   reset({ os = 'android', version = 34, ...conditions } = {}) {
-    pretendToBe(os, version)
-    const fresh = { scan: null, starts: [], prompts: [], granted: [], refuses: null }
+    setPlatform(os, version)
+    const initialState = { scan: null, starts: [], prompts: [], granted: [], deniedPattern: null }
     Object.assign(
       radio,
       { state: 'PoweredOn', failingStarts: 0, isLocationOff: false },
-      fresh,
+      initialState,
       conditions,
     )
   },
@@ -74,13 +74,13 @@ export const radio = {
 
   advertise({ address, name, rssi, data }) {
     const { scan } = radio
-    const ageMs = performance.now() - scan?.at
+    const ageMs = performance.now() - scan?.startMs
     if (!scan || ageMs > MUTED_AFTER_MS) return
-    const sinceHeardMs = performance.now() - scan.heard.get(address)
-    if (!scan.allowDuplicates && scan.heard.has(address)) return
-    if (ageMs > SLOWED_AFTER_MS && sinceHeardMs < 5000) return
+    const sinceDeliveryMs = performance.now() - scan.lastDeliveryMs.get(address)
+    if (!scan.allowDuplicates && scan.lastDeliveryMs.has(address)) return
+    if (ageMs > SLOWED_AFTER_MS && sinceDeliveryMs < 5000) return
 
-    scan.heard.set(address, performance.now())
+    scan.lastDeliveryMs.set(address, performance.now())
     const device = { id: address, name: 'SkF:99', localName: name, rssi, manufacturerData: data }
     DeviceEventEmitter.emit('ScanEvent', [null, device])
   },

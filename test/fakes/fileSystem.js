@@ -99,10 +99,10 @@ export class Directory extends Entry {
   }
   list() {
     if (!this.exists) throw new Error('No such directory')
-    const within = (uris) => [...uris].filter((uri) => getParentUri(uri) === this.uri)
+    const filterChildren = (uris) => [...uris].filter((uri) => getParentUri(uri) === this.uri)
     return [
-      ...within(phone.files.keys()).map((uri) => new File(uri)),
-      ...within(phone.directories).map((uri) => new Directory(uri)),
+      ...filterChildren(phone.files.keys()).map((uri) => new File(uri)),
+      ...filterChildren(phone.directories).map((uri) => new Directory(uri)),
     ]
   }
   delete() {

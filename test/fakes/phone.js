@@ -51,9 +51,9 @@ export const phone = {
 
   killApp() {
     phone.process = { connectionCount: 0 }
-    const today = Date.now()
+    const wallClockMs = Date.now()
     jest.clearAllTimers()
-    jest.setSystemTime(today)
+    jest.setSystemTime(wallClockMs)
     appStateListeners.clear()
     AppState.currentState = 'active'
     AppState.addEventListener = (event, listener) => {
@@ -64,9 +64,9 @@ export const phone = {
 
   /** What an iOS update does. */
   moveContainer(container) {
-    const moved = (uri) => uri.replace(phone.container, container)
-    phone.files = new Map([...phone.files].map(([uri, file]) => [moved(uri), file]))
-    phone.directories = new Set([...phone.directories].map(moved))
+    const moveUri = (uri) => uri.replace(phone.container, container)
+    phone.files = new Map([...phone.files].map(([uri, file]) => [moveUri(uri), file]))
+    phone.directories = new Set([...phone.directories].map(moveUri))
     phone.container = container
   },
 

@@ -76,15 +76,15 @@ export function createVideoPlayer(uri) {
     emit('statusChange', { status: player.status })
   }, 50)
 
-  function alive() {
+  function getLiveState() {
     if (state.isReleased) throw new Error('The player was used after its release')
     return player
   }
 
   phone.players.push(state)
   return new Proxy(player, {
-    get: (target, name) => (name in target ? alive()[name] : undefined),
-    set: (target, name, value) => Reflect.set(alive(), name, value),
+    get: (target, name) => (name in target ? getLiveState()[name] : undefined),
+    set: (target, name, value) => Reflect.set(getLiveState(), name, value),
   })
 }
 

@@ -202,3 +202,24 @@ describe('when database writes fail', () => {
     ])
   })
 })
+
+test("the retried save of an empty recording leaves the next recording's file alone", async () => {
+  phone.failing.sql = /DELETE FROM Recording/
+  await app.startRecording()
+  await advanceTime(500)
+  phone.camera.capture.fail()
+  await advanceTime(2500)
+  phone.failing = {}
+  await recordTouch(app, box)
+  await app.stopRecording()
+  await expectRecordedTouch(app)
+})
+
+test('touches after the end of the video are not cues', async () => {
+  await recordTouch(app, box)
+  phone.camera.capture.closeFile()
+  await advanceTime(8000)
+  app.hall.work(box, () => box.hit('right'))
+  await app.stopRecording()
+  expect((await app.readTimeline()).touchCues).toHaveLength(1)
+})

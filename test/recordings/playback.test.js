@@ -149,3 +149,9 @@ test('Play at the end starts again', () => {
   playback.playVideo()
   expect(playback.getState()).toMatchObject({ isPlaying: true, positionMs: 0 })
 })
+
+test('Previous moves backwards after Go to the hit on a point', () => {
+  const cues = [...createCues(10_000, 16_000), { tMs: 20_000, call: { tMs: 10_000 } }]
+  playback.goToHit(cues[2])
+  expect(goToCue(findPreviousCue, cues)).toBe(10_000)
+})

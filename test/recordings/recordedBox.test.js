@@ -1,4 +1,6 @@
+import { Platform } from 'react-native'
 import { saveProfile } from '../../src/redux'
+import { phone } from '../fakes/phone'
 import { advanceTime } from '../support/launchApp'
 import { expectRecordedTouch, launchBesideBox, recordTouch } from '../support/recordedBout'
 
@@ -118,4 +120,16 @@ test('a weapon that changes after Start is saved', async () => {
   await advanceTime(3000)
   await app.stopRecording()
   expect(app.getRecordings()).toMatchObject([{ weapon: 'sabre' }])
+})
+
+test('an Android pause that stops the timers is stored as no signal', async () => {
+  Platform.OS = 'android'
+  ;({ app, box } = await launchBesideBox())
+  await recordTouch(app, box)
+  phone.sleep(30_000)
+  await advanceTime(4000)
+  phone.camera.capture.closeFile()
+  phone.camera.capture.file.durationMs += 30_000
+  await app.stopRecording()
+  expect(await readLeftScores(5, 25, 42)).toEqual([4, null, 4])
 })

@@ -1,4 +1,6 @@
+import i18n from '../../src/i18n'
 import { createQueryMatcher, createSearchDocument, tokenizeText } from '../../src/recordings'
+import { buildSearchIndex, searchEntries } from '../../src/screens/LibraryScreen/searchIndex'
 
 test.each([
   ['', ['Anything'], true],
@@ -23,4 +25,12 @@ test.each([
   ['u17', ['U17'], true],
 ])('a search for %j in %j is %s', (query, texts, expected) => {
   expect(createQueryMatcher(query)(createSearchDocument(texts.map(tokenizeText)))).toBe(expected)
+})
+
+test.each([
+  ['Final', 1],
+  ['Strip 4', 0],
+])('box 1 labelled %j has %i matches for "strip 1"', (stripLabel, expected) => {
+  const entries = buildSearchIndex([{ boxId: 'SkF:1', stripLabel, tagIds: [] }], {}, i18n.t)
+  expect(searchEntries(entries, 'strip 1', [])).toHaveLength(expected)
 })

@@ -60,6 +60,14 @@ test.each([
   ['a video appeal', [[1, { clockRunning: true }], [10, { ...HALT, hitLeft: ON, hitRight: ON }], [55, '0-1']], ['10 Two lights · point right 0–1']],
   ['a red card after lights that earned nothing', [[1, { weapon: 'sabre' }], [8, { hitLeft: ON, hitRight: ON }], [22, { cardsLeft: { red: true } }], [23, '0-1']], ['22 Red card · point right 0–1']],
   ['a touch and a red card in one halt', [[8, { hitRight: ON }], [12, { cardsLeft: { red: true } }], [14, '0-1'], [15, '0-2']], ['8 One light · point right 0–1', '12 Red card · point right 0–2']],
+  ['a tip test between a red card and its point', [[1, EPEE_RUNNING], [18, HALT], [22, { cardsLeft: { red: true } }], [24, { hitRight: ON }], [26, '0-1']], ['22 Red card · point right 0–1']],
+  ['a point entered before its red card', [[8, { hitLeft: ON, hitRight: ON }], [22, '0-1'], [23, { cardsLeft: { red: true } }]], ['23 Red card · point right 0–1']],
+  ['a red card that an undone clear restores', [[1, { cardsLeft: { red: true } }], [2, '0-1'], [30, { hitRight: ON, clockMs: 150_000 }], [32, { rightScore: 0, cardsLeft: {}, clockMs: 180_000 }], [34, { rightScore: 1, cardsLeft: { red: true }, clockMs: 150_000 }], [36, '0-2']], ['1 Red card · point right 0–1', '30 One light · point right 0–2']],
+  ['a point entered during the break', [[10, { hitLeft: ON, clockMs: 171_000 }], [12, { onBreak: true, clockMs: 60_000, clockRunning: true }], [22, { leftScore: 1, clockMs: 50_000 }]], ['10 One light · point left 1–0']],
+  ['a clock put back during an appeal', [[10, { hitLeft: ON, clockMs: 100_000 }], [40, { clockMs: 106_000 }], [55, '1-0']], ['10 One light · point left 1–0']],
+  ['a point entered in a short dropout', [[10, { hitLeft: ON }], [14, null], [15, '1-0']], ['10 One light · point left 1–0']],
+  ['a point entered in a long dropout with the clock stopped', [[1, EPEE_RUNNING], [10, { ...HALT, hitLeft: ON }], [14, null], [40, '1-0']], ['10 One light · point left 1–0']],
+  ['a point in a long dropout with no clock', [[10, { hitLeft: ON }], [14, null], [40, '1-0']], ['40 1 point with no signal 1–0']],
   ['scores moved to the other side', [[3, { hitLeft: ON }], [6, '1-0'], [13, { hitLeft: ON }], [16, '2-0'], [23, { hitLeft: ON }], [26, '3-0'], [30, '0-3']], ['3 One light · point left 1–0', '13 One light · point left 2–0', '23 One light · point left 3–0']],
   ['a point taken back after such a move', [[6, '1-0'], [16, '2-0'], [30, '0-2'], [33, '0-1']], ['6 No light · point left 1–0']],
   ['three points with no signal', [[3, null], [19, '2-1']], ['19 3 points with no signal 2–1']],
@@ -95,6 +103,8 @@ test.each([
   ["the previous bout's last point", '14-12 15-12 0-0 1-0 2-0 2-1 3-1 4-1', '4–1'],
   ['a start after the last point', '5-3 0-0', '5–3'],
   ['a score counted down', '5-3 4-3 3-3 2-3 1-3 0-3 0-2 0-1 0-0', '5–3'],
+  ['Stop while the score is counted down', '4-3 5-3 4-3 3-3 2-3', '5–3'],
+  ['Stop after one side is zeroed', '4-3 5-3 0-3', '5–3'],
   ['each side zeroed in turn', '4-3 5-3 0-3 0-0', '5–3'],
   ["the next pair's first point", '4-4 5-4 0-0 0-1', '5–4'],
   ["the next pair's first double", '14-14 15-14 0-0 1-1', '15–14'],
@@ -111,14 +121,14 @@ test.each([
   expect(getResult(script)).toBe(expected)
 })
 
-test('a bout won 1–0 on time keeps its score through the clear', () => {
-  expect(
-    getResult([
-      [0, {}],
-      [5000, { leftScore: 1, clockMs: 0 }],
-      [9000, { leftScore: 0, clockMs: 180_000 }],
-    ]),
-  ).toBe('1–0')
+// prettier-ignore
+test.each([
+  ['a win by 1–0 on time, then a clear', [[0, {}], [5, { leftScore: 1, clockMs: 0 }], [9, { leftScore: 0, clockMs: 180_000 }]], '1–0'],
+  ['an undo and a point in a 16 s dropout', [[0, '0-3'], [10, '1-3'], [20, '2-3'], [30, '3-3'], [40, '4-3'], [50, '0-0'], [51, null], [67, '4-4'], [90, '4-5']], '4–5'],
+  ["a clear and the next pair's points in a dropout", [[0, { leftScore: 3, isPool: true }], [10, '4-0'], [20, { leftScore: 5, clockMs: 60_000 }], [25, null], [120, { leftScore: 1, rightScore: 2, clockMs: 150_000 }]], '5–0'],
+  ["an unentered last touch, then the next pair's point", [[0, '4-4'], [1, EPEE_RUNNING], [40, { ...HALT, hitLeft: ON }], [48, '0-0'], [70, '0-1']], '4–4'],
+])('the final score after %s', (name, steps, expected) => {
+  expect(getResult(expandScript(steps))).toBe(expected)
 })
 
 // prettier-ignore

@@ -1,6 +1,8 @@
 import { selectProfile, selectSettings, selectWatchedIds, watchBox } from '../../src/redux'
+import storage from '../fakes/asyncStorage'
 import { phone } from '../fakes/phone'
 import storedByVersion1 from '../fixtures/key-values-v1.json'
+import storedByVersion2 from '../fixtures/key-values-v2.json'
 import { advanceTime, launchApp } from '../support/launchApp'
 
 const PROFILES_KEY = 'persist:profiles'
@@ -28,6 +30,32 @@ test('version 1 settings open whole', async () => {
     pointsOnly: true,
     dismissedHints: ['drag'],
   })
+})
+
+test('version 2 profiles and their snapshots open whole', async () => {
+  phone.keyValues = new Map(Object.entries(storedByVersion2))
+  const app = await launchApp()
+  expect(app.getState().profiles.byId).toEqual(
+    JSON.parse(JSON.parse(storedByVersion2[PROFILES_KEY]).byId),
+  )
+  expect(app.services.feed.getLastConfirmedAdvert('SkF:1 #2')).toMatchObject({
+    address: '5E:00:12:9B:A4:1C',
+    rssi: -61,
+    reading: { leftScore: 7 },
+  })
+})
+
+test('snapshots are kept when the profiles could not be read', async () => {
+  phone.keyValues = new Map(Object.entries(storedByVersion2))
+  const { getItem } = storage
+  const spy = jest
+    .spyOn(storage, 'getItem')
+    .mockImplementation((key) =>
+      key === PROFILES_KEY ? Promise.reject(new Error('EIO')) : getItem(key),
+    )
+  await launchApp()
+  spy.mockRestore()
+  expect(phone.keyValues.get('persist:snapshots')).toBe(storedByVersion2['persist:snapshots'])
 })
 
 test('a failed write shows a toast and keeps the state', async () => {

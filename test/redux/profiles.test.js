@@ -105,3 +105,29 @@ test('a failed background write of an address raises no toast', async () => {
   expect(phone.log[0][0]).toContain('persist:snapshots')
   expect(app.getToast()).toBeUndefined()
 })
+
+test("a nameless box's choices are merged into its strip's profile", async () => {
+  app.dispatch(saveProfile('SkF:4', { stripLabel: 'Old', colour: 'pink', targetScore: 15 }))
+  const box = app.hall.addBox({ strip: null, address: 'A4:1C' })
+  await advanceTime(2500)
+  app.dispatch(saveProfile('A41C', { stripLabel: 'Maya', watched: true }))
+  box.strip = 4
+  await advanceTime(3000)
+  expect(selectProfile(app.getState(), 'SkF:4')).toMatchObject({
+    stripLabel: 'Maya',
+    colour: 'pink',
+    targetScore: 15,
+    watched: true,
+  })
+})
+
+test('Undo follows a box whose ID has changed', async () => {
+  const twins = [1, 2].map((leftScore) => app.hall.addBox({ strip: 1, leftScore }))
+  await advanceTime(2000)
+  app.dispatch(watchBox('SkF:1 #2'))
+  app.dispatch(unwatchBox('SkF:1 #2'))
+  twins[0].strip = 2
+  await advanceTime(1000)
+  app.dispatch(selectToast(app.getState()).undoAction)
+  expect(selectWatchedIds(app.getState())).toEqual(['SkF:1'])
+})

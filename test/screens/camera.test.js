@@ -1,9 +1,11 @@
 import { Platform } from 'react-native'
 import { act, screen } from '@testing-library/react-native'
 import { Orientation, OrientationLock } from 'expo-screen-orientation'
+import { Camera } from '../fakes/camera'
 import { phone } from '../fakes/phone'
 import { openRecorder, startRecording } from '../support/recorderScreen'
 import { getButton, LANDSCAPE, layOut, press, wait } from '../support/renderApp'
+import { storeRecordings } from '../support/storedRecordings'
 
 test('the camera records H.264 with sound', async () => {
   await startRecording()
@@ -132,4 +134,17 @@ describe('on Android', () => {
     expect(screen.getByText(/^Less than 200 MB/)).toBeOnTheScreen()
     expect(getButton('Start recording')).toBeDisabled()
   })
+})
+
+test('a granted permission is not requested again', async () => {
+  const requestPermission = jest.spyOn(Camera, 'requestCameraPermissionsAsync')
+  await openRecorder()
+  expect(requestPermission).not.toHaveBeenCalled()
+})
+
+test('a recording has sound while an unplayable video is being tried again', async () => {
+  await storeRecordings({ durationMs: 0 })
+  phone.failing.videoLoad = true
+  await startRecording()
+  expect(phone.camera.capture.file.hasSound).toBe(true)
 })

@@ -126,3 +126,13 @@ export function createFeedHarness({
   scanner.start()
   return harness
 }
+
+export const createBox = (address, score, fields) => ({ address, score, ...fields })
+
+/** Returns a harness in which each of `boxes` is labelled with its address. */
+export function labelBoxes(...boxes) {
+  const harness = createFeedHarness()
+  harness.advertise(2000, ...boxes)
+  harness.listedIds.forEach((boxId, index) => harness.setLabel(boxId, boxes[index].address))
+  return harness
+}

@@ -18,7 +18,7 @@ function createSimulation(random, boxFields) {
   let timeMs = 10 * MINUTE
   let hasAsked = false
 
-  const boxes = boxFields.map(({ target, ...fields }, index) => {
+  const boxes = boxFields.map(({ target, rssiAfterGap, ...fields }, index) => {
     const box = createSimulatedBox({
       address: random.address(),
       at: random.between(0, timeMs),
@@ -27,14 +27,14 @@ function createSimulation(random, boxFields) {
     box.play(fenceAllDay(box, createRandom(random.between(1, 1e9)), target))
     return Object.assign(box, {
       serialNumber: index + 1,
-      baseRssi: box.rssi,
+      rssiAfterGap: rssiAfterGap ?? box.rssi,
       lossRate: random.between(30, 70) / 100,
       namedAtMs: 0,
       nextRotationMs: timeMs + random.between(SETTLING_MS, ROTATION_INTERVAL_MS),
     })
   })
 
-  function advertise(box) {
+  function sendAdvert(box) {
     if (timeMs >= box.nextRotationMs) {
       box.address = random.address()
       box.namedAtMs = timeMs + random.between(0, MAX_NAME_DELAY_MS)
@@ -55,9 +55,9 @@ function createSimulation(random, boxFields) {
     })
   }
 
-  function listen(durationMs) {
+  function receiveAdverts(durationMs) {
     for (const endMs = timeMs + durationMs; timeMs < endMs; timeMs += ADVERT_INTERVAL_MS) {
-      boxes.forEach(advertise)
+      boxes.forEach(sendAdvert)
       jest.advanceTimersByTime(ADVERT_INTERVAL_MS)
       hasAsked ||= harness.unconfirmedIds.length > 0
     }
@@ -68,14 +68,14 @@ function createSimulation(random, boxFields) {
     return isInRange(presence) ? bout.hitLeft.ms : null
   }
 
-  listen(5 * SECOND)
+  receiveAdverts(5 * SECOND)
   for (const boxId of harness.listedIds) {
     const serialNumber = getShownSerialNumber(boxId)
     if (!boxFields[serialNumber - 1].isUnlabelled) harness.setLabel(boxId, serialNumber)
   }
 
   return {
-    listen,
+    receiveAdverts,
     hasEverAsked: () => hasAsked,
 
     /** The phone also moves, which shifts each box's signal. */
@@ -83,7 +83,7 @@ function createSimulation(random, boxFields) {
       harness.lockPhone(durationMs)
       timeMs += durationMs
       for (const box of boxes) {
-        box.rssi = box.baseRssi + random.between(-4, 4)
+        box.rssi = box.rssiAfterGap + random.between(-4, 4)
         if (rotatesAll) box.nextRotationMs = timeMs
       }
     },
@@ -123,10 +123,10 @@ export function simulateDistinctStrips({ seed, hours }) {
   for (let elapsedMs = 0; elapsedMs < hours * HOUR;) {
     const [gapMs, awakeMs] = [pickGapMs(random), random.between(SETTLING_MS, 2 * MINUTE)]
     simulation.lockPhone(gapMs)
-    simulation.listen(awakeMs)
+    simulation.receiveAdverts(awakeMs)
     // A box that has just rotated is silent until its name arrives, which is not being stuck.
     for (let retry = 0; retry < 2 && simulation.getOutcome() === 'lost'; retry++)
-      simulation.listen(SETTLING_MS)
+      simulation.receiveAdverts(SETTLING_MS)
     counts[simulation.getOutcome()]++
     elapsedMs += gapMs + awakeMs
   }
@@ -138,20 +138,24 @@ function countOutcomesAfterGap(random, trialCount, createBoxFields, getGapMs) {
   for (let trial = 0; trial < trialCount; trial++) {
     const simulation = createSimulation(random, createBoxFields())
     simulation.lockPhone(getGapMs(), { rotatesAll: true })
-    simulation.listen(SETTLING_MS)
+    simulation.receiveAdverts(SETTLING_MS)
     counts[simulation.getOutcome()]++
   }
   return counts
 }
 
-/** Twins that `areAlike` have one weapon and signal strength. Otherwise each has its own. */
-export function simulateThreeTwins({ seed, trialCount, gapMs, areAlike }) {
+/**
+ * Twins that `areAlike` have one weapon and signal strength. Otherwise each has its own.
+ * If the user `isWalking`, each signal after the gap is unrelated to the one before it.
+ */
+export function simulateThreeTwins({ seed, trialCount, gapMs, areAlike, isWalking }) {
   const random = createRandom(seed)
   const createTwin = () => ({
     strip: 1,
     target: 5,
     weapon: random.pick(WEAPONS),
     rssi: random.between(-85, -55),
+    rssiAfterGap: isWalking ? random.between(-85, -55) : null,
   })
   const createBoxFields = () =>
     areAlike ? Array(3).fill(createTwin()) : Array.from({ length: 3 }, createTwin)

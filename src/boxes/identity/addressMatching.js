@@ -1,27 +1,28 @@
 // Costs are negative natural logarithms of likelihood ratios, so a difference of 4 is about 55 to 1.
 import { munkres } from 'munkres'
-import { MINUTE, SECOND } from '../../time'
+import { SECOND } from '../../time'
 import { getBoutLikelihoodRatio } from '../model/likelihood'
 
 const MIN_CERTAIN_MARGIN = 4
 const NEW_BOX_COST = 11
-const ALREADY_SILENT_COST = 7
-const ALREADY_SILENT_AFTER_MS = 3 * SECOND
+// Twins go out of range one after the other, so a short earlier silence means little.
+const MAX_EARLIER_SILENCE_COST = 7
+const MAX_EARLIER_SILENCE_MS = 20 * SECOND
 const REQUIRED_BOX_BONUS = 1e3
 const IMPOSSIBLE_COST = 1e6
 
-// The phone moves around the hall, so the expected RSSI difference grows with time.
-const MIN_RSSI_DEVIATION_DB = 5
-const MAX_RSSI_DEVIATION_DB = 10
-const RSSI_DECORRELATION_MS = MINUTE
+// The phone can move to another strip, so the RSSI change that means nothing grows with time.
+const MIN_RSSI_TOLERANCE_DB = 9
+const MAX_RSSI_TOLERANCE_DB = 22
+const RSSI_DECORRELATION_MS = 30 * SECOND
 const MAX_RSSI_COST = 8
 
 function getSignalCost(previousRssi, nextRssi, elapsedMs) {
   if (previousRssi === null || nextRssi === null) return 0
   const growth = Math.min(elapsedMs / RSSI_DECORRELATION_MS, 1)
-  const deviationDb =
-    MIN_RSSI_DEVIATION_DB + (MAX_RSSI_DEVIATION_DB - MIN_RSSI_DEVIATION_DB) * growth
-  return Math.min(((nextRssi - previousRssi) / deviationDb) ** 2 / 2, MAX_RSSI_COST)
+  const toleranceDb =
+    MIN_RSSI_TOLERANCE_DB + (MAX_RSSI_TOLERANCE_DB - MIN_RSSI_TOLERANCE_DB) * growth
+  return Math.min(((nextRssi - previousRssi) / toleranceDb) ** 4, MAX_RSSI_COST)
 }
 
 function getPairCost({ anchor }, { firstAdvert, rssi }) {
@@ -29,6 +30,17 @@ function getPairCost({ anchor }, { firstAdvert, rssi }) {
   const elapsedMs = Math.max(firstAdvert.timestampMs - anchor.timestampMs, 0)
   const boutRatio = getBoutLikelihoodRatio(anchor.reading, firstAdvert.reading, elapsedMs)
   return getSignalCost(anchor.rssi, rssi, elapsedMs) - Math.log(boutRatio)
+}
+
+function getEarlierSilenceCost({ anchor }, latestAdvertMs) {
+  if (anchor.timestampMs === latestAdvertMs) return 0
+  const share = Math.min((latestAdvertMs - anchor.timestampMs) / MAX_EARLIER_SILENCE_MS, 1)
+  return MAX_EARLIER_SILENCE_COST * share ** 2
+}
+
+/** False if `source` looks far more like an unrelated box than like `box`. */
+export function isPlausibleMatch(box, source) {
+  return getPairCost(box, source) < MIN_CERTAIN_MARGIN
 }
 
 function solveAssignment(costs) {
@@ -58,8 +70,7 @@ export function matchAddresses(sources, boxes, canMatch, requiredBox) {
   function getCost(box, source) {
     if (!canMatch(box, source)) return IMPOSSIBLE_COST
     if (box === requiredBox) return getPairCost(box, source) - REQUIRED_BOX_BONUS
-    const wasAlreadySilent = box.anchor.timestampMs < latestAdvertMs - ALREADY_SILENT_AFTER_MS
-    return getPairCost(box, source) + (wasAlreadySilent ? ALREADY_SILENT_COST : 0)
+    return getPairCost(box, source) + getEarlierSilenceCost(box, latestAdvertMs)
   }
 
   const costs = sources.map((source) => [

@@ -29,7 +29,7 @@ import {
  */
 
 const BOX_RETENTION_MS = 15 * MINUTE
-const TWIN_RETENTION_MS = 12 * HOUR
+const TWIN_RETENTION_MS = 7 * 24 * HOUR
 const REPLACED_SOURCE_RETENTION_MS = 30 * MINUTE
 
 /** Maps Bluetooth addresses to box IDs. docs/identity.md has the rules. */
@@ -153,7 +153,12 @@ export function createAddressRegistry(host) {
     },
 
     confirmBox(boxId, shownAsId, timestampMs) {
-      confirmBox(findBox(boxId), shownAsId && findBox(shownAsId), timestampMs)
+      const [box, shownAs] = [findBox(boxId), shownAsId && findBox(shownAsId)]
+      if (!box || (shownAsId && !shownAs)) return
+      const previousSource = box.source
+      confirmBox(box, shownAs, timestampMs)
+      // If a source that lost its box advertises again, it starts as a new one.
+      if (!previousSource.box) removeSource(previousSource)
     },
 
     listUnconfirmedIds: () => listBoxes().flatMap((box) => (box.isUnconfirmed ? box.id : [])),

@@ -1,26 +1,24 @@
 // Decides when a strip number's sources are matched, and applies the result.
-import { MINUTE, SECOND } from '../../time'
+import { MINUTE } from '../../time'
 import { FADING_AFTER_MS } from '../presence'
 import { matchAddresses } from './addressMatching'
-import { hasGoneQuiet, haveOverlapped } from './source'
+import { followRecordedRotations, isCommitDue } from './commitment'
+import { withdrawQuestions } from './confirmation'
+import { haveOverlapped } from './source'
 import {
   addBox,
   assignSource,
   commitAssignments,
   getEstablishedBoxes,
   isProvisional,
+  isQuiet,
   isTransient,
   markConfirmed,
   removeBox,
   retractSource,
 } from './stripGroup'
 
-const PROVISIONAL_MS = 15 * SECOND
 const ESTABLISHED_AFTER_MS = MINUTE
-
-function isQuiet(group, oldSource, newSource) {
-  return hasGoneQuiet(oldSource, newSource, group.boxes.length > 1)
-}
 
 /** True once each box is known to be either live beside `source` or quiet. */
 function isReady(group, source) {
@@ -72,15 +70,15 @@ function applyMatches(group, openBoxes, matches) {
     if (isProvisional(box) && box.source !== match?.source) retractSource(box, box.anchor)
   }
   for (const { source, box } of matches) {
+    if (!box || box.source === source) continue
     const previousBox = previousBoxes.get(source)
-    if (box && box.source !== source) {
-      if (previousBox && isTransient(previousBox) && !findMatch(previousBox))
-        removeBox(previousBox, box.id)
-      assignSource(box, source)
-    } else if (!source.box) {
-      const transientSinceMs = group.boxes.length > 0 ? source.timestampMs : null
-      assignSource(addBox(group, source, { transientSinceMs }), source)
-    }
+    if (previousBox && isTransient(previousBox) && !findMatch(previousBox))
+      removeBox(previousBox, box.id)
+    assignSource(box, source)
+  }
+  for (const { source } of matches.filter((match) => !match.source.box)) {
+    const transientSinceMs = group.boxes.length > 0 ? source.timestampMs : null
+    assignSource(addBox(group, source, { transientSinceMs }), source)
   }
 }
 
@@ -98,13 +96,7 @@ function matchSources(group, sources, timestampMs) {
   const isRecordedAmongOthers = onlyBox && group.host.isRecorded(onlyBox.id) && openBoxes.length > 1
   const requiredBox = isRecordedAmongOthers ? null : onlyBox
   applyMatches(group, openBoxes, matchAddresses(sources, openBoxes, canMatch, requiredBox))
-  group.commitDeadlineMs = timestampMs + PROVISIONAL_MS
-
-  // A question needs an alternative, and a profile that the answer would affect.
-  const isProfileInDoubt = group.boxes.some(
-    (box) => box.isUnconfirmed && group.host.hasProfile(box.id),
-  )
-  if (group.boxes.length === 1 || !isProfileInDoubt) group.boxes.forEach(markConfirmed)
+  group.lastMatchMs = timestampMs
   group.host.onIdentityChange()
 }
 
@@ -119,18 +111,9 @@ function establishLastingTwins(group) {
   }
 }
 
-function isCommitDue(group, newSources, timestampMs) {
-  const provisionalBoxes = group.boxes.filter(isProvisional)
-  const hasRotatedAgain = (box) => newSources.some((source) => isQuiet(group, box.source, source))
-  if (provisionalBoxes.some(hasRotatedAgain)) return true
-  // A recorded box stays provisional, so that its true successor can still replace a wrong one.
-  const isRecorded = provisionalBoxes.some((box) => group.host.isRecorded(box.id))
-  return group.commitDeadlineMs !== null && timestampMs >= group.commitDeadlineMs && !isRecorded
-}
-
 export function updateAssignments(group, timestampMs) {
-  if (group.pendingSources.size === 0 && group.commitDeadlineMs === null && group.boxes.length < 2)
-    return
+  const isSettled = (box) => !isProvisional(box) && !box.isUnconfirmed && !isTransient(box)
+  if (group.pendingSources.size === 0 && group.boxes.every(isSettled)) return
   const isLive = (source) => timestampMs - source.timestampMs < FADING_AFTER_MS
   const findReadySources = () =>
     [...group.pendingSources].filter((source) => isLive(source) && isReady(group, source))
@@ -138,6 +121,7 @@ export function updateAssignments(group, timestampMs) {
   for (const source of findReadySources()) {
     if (group.boxes.includes(source.replacedSource?.box)) restoreReturningSource(source)
   }
+  followRecordedRotations(group, findReadySources())
   establishLastingTwins(group)
 
   const transientSources = group.boxes.filter(isTransient).map(({ source }) => source)
@@ -147,4 +131,5 @@ export function updateAssignments(group, timestampMs) {
   const provisionalSources = group.boxes.filter(isProvisional).map(({ source }) => source)
   const sources = [...new Set([...provisionalSources, ...newSources])]
   if (sources.length > 0) matchSources(group, sources, timestampMs)
+  withdrawQuestions(group)
 }

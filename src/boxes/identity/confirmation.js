@@ -1,4 +1,4 @@
-// Applies the user's answer to "Which bout is this box?".
+// Ends the question "Which bout is this box?", by the user's answer or by new evidence.
 import { FADING_AFTER_MS } from '../presence'
 import {
   addBox,
@@ -47,4 +47,18 @@ export function confirmBox(box, shownAs, timestampMs) {
   establishTwins(group)
   commitAssignments(group)
   group.host.onIdentityChange()
+}
+
+/** Confirms the boxes that no longer need an answer. */
+export function withdrawQuestions({ boxes, host, lastMatchMs }) {
+  const unconfirmedBoxes = boxes.filter(({ isUnconfirmed }) => isUnconfirmed)
+  // A question needs an alternative, and a profile that the answer would affect.
+  const isAnswerNeeded = boxes.length > 1 && unconfirmedBoxes.some(({ id }) => host.hasProfile(id))
+  for (const box of unconfirmedBoxes) {
+    const isAtOwnAddress =
+      box.source === box.confirmedSource && box.source.timestampMs > lastMatchMs
+    if (isAnswerNeeded && !isAtOwnAddress) continue
+    markConfirmed(box)
+    host.onIdentityChange()
+  }
 }

@@ -21,10 +21,11 @@ export function createRenumberingTracker(host) {
   function addDeparture(source, timestampMs) {
     const { box, address } = source
     const departures = departuresByAddress.get(address) ?? []
-    if (box && isProvisional(box) && !isTransient(box)) {
+    const isTwin =
+      Boolean(box && source.name) && !box.isUnconfirmed && getEstablishedBoxes(box.group).length > 1
+    if (box && isProvisional(box) && !isTransient(box) && !isTwin) {
       retractSource(box, box.anchor)
     } else if (box) {
-      const isTwin = !box.isUnconfirmed && getEstablishedBoxes(box.group).length > 1
       box.source = { ...detachSource(source), box }
       box.anchor = box.source
       departures.push({ box, isTwin })

@@ -1,5 +1,5 @@
 import { createBoxId } from '../boxId'
-import { createSource } from './source'
+import { createSource, hasGoneQuiet } from './source'
 
 /**
  * The boxes that share one name, and the sources that wait for one of them.
@@ -8,7 +8,7 @@ import { createSource } from './source'
  * @property {string} name `SkF:4`, or `A41C` for an address with no name.
  * @property {KnownBox[]} boxes
  * @property {Set<import('./source').Source>} pendingSources
- * @property {?number} commitDeadlineMs When the provisional assignments become final.
+ * @property {number} lastMatchMs
  * @property {?string} matchKey The inputs of the last match, so that it is not repeated.
  * @property {import('./addressRegistry').RegistryHost} host
  *
@@ -31,7 +31,7 @@ export function createStripGroup(name, host) {
     name,
     boxes: [],
     pendingSources: new Set(),
-    commitDeadlineMs: null,
+    lastMatchMs: -Infinity,
     matchKey: null,
     host,
   }
@@ -43,6 +43,10 @@ export function isProvisional(box) {
 
 export function isTransient(box) {
   return box.transientSinceMs !== null
+}
+
+export function isQuiet(group, oldSource, newSource) {
+  return hasGoneQuiet(oldSource, newSource, group.boxes.length > 1)
 }
 
 export function getEstablishedBoxes(group) {
@@ -112,7 +116,6 @@ export function commitAssignments(group) {
     box.anchor = box.source
     box.isAnchorUnconfirmed = box.isUnconfirmed
   }
-  group.commitDeadlineMs = null
 }
 
 export function markConfirmed(box) {

@@ -1,12 +1,13 @@
 import { SECOND } from '../../time'
 import { getScoreGain, SIDES } from '../bout'
-import { classifyScoreChange, findBoardEvents, mayHaveEvents } from './events'
+import { classifyScoreChange, findBoardEvents, getFencedMs, mayHaveEvents } from './events'
 import {
   applyScoreEvents,
   closeSegment,
   createSegment,
   isClearUndone,
   isCountdownComplete,
+  undoCountdown,
   updateSegmentBout,
 } from './segment'
 
@@ -21,6 +22,7 @@ export function createBoutModel(maxSegmentCount = Infinity) {
   /** @type {import('./segment').BoutSegment[]} */
   const segments = []
   let previousTimestampMs = null
+  let fencedMs = 0
 
   function getScoreEventType(bout, timestampMs, gapMs) {
     const segment = segments.at(-1)
@@ -37,7 +39,7 @@ export function createBoutModel(maxSegmentCount = Infinity) {
     const isAfterGap = gapMs > 0
     const events = SIDES.map((side) => {
       const gain = getScoreGain(segment.bout, bout, side)
-      return { type, timestampMs, bout, side, gain, isAfterGap }
+      return { type, timestampMs, fencedMs, bout, side, gain, isAfterGap }
     }).filter(({ gain }) => gain !== 0)
 
     if (type === 'clear') {
@@ -67,6 +69,7 @@ export function createBoutModel(maxSegmentCount = Infinity) {
     const segment = segments.at(-1)
     const elapsedMs = timestampMs - (previousTimestampMs ?? timestampMs)
     previousTimestampMs = timestampMs
+    fencedMs += getFencedMs(segment.bout, bout, elapsedMs)
 
     if (gapMs === 0 && !mayHaveEvents(segment.bout, bout, elapsedMs)) {
       updateSegmentBout(segment, bout)
@@ -81,7 +84,11 @@ export function createBoutModel(maxSegmentCount = Infinity) {
 
     const scoreEvents = applyScoreChange(bout, timestampMs, gapMs)
     updateSegmentBout(segments.at(-1), bout)
-    return boardEvents.map((event) => ({ ...event, timestampMs, bout })).concat(scoreEvents)
+    const areCardsOld = scoreEvents.some(({ type }) => type === 'undoneClear' || type === 'swap')
+    return boardEvents
+      .filter(({ type }) => type !== 'card' || !areCardsOld)
+      .map((event) => ({ ...event, timestampMs, fencedMs, bout }))
+      .concat(scoreEvents)
   }
 
   return { segments, addReading }
@@ -102,6 +109,10 @@ export function analyseReadings(timedReadings) {
       gapStartMs ??= timestampMs
     }
   }
-  if (gapStartMs !== null && model.segments.length > 0) model.segments.at(-1).isEndObserved = false
-  return { events, segments: model.segments }
+  const { segments } = model
+  if (segments.length > 0) {
+    const lastSegment = undoCountdown(segments.pop(), timedReadings.at(-1).timestampMs)
+    segments.push({ ...lastSegment, isEndObserved: gapStartMs === null })
+  }
+  return { events, segments }
 }

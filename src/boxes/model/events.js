@@ -16,6 +16,7 @@ import {
  * @property {'light' | 'point' | 'correction' | 'swap' | 'card' | 'clear' | 'undoneClear' |
  *   'break' | 'period' | 'gap'} type
  * @property {number} timestampMs
+ * @property {number} fencedMs How long the clock has run since the first reading.
  * @property {import('../bout').Bout} bout The state just after the event.
  * @property {'left' | 'right'} [side] Set for lights, cards and score changes.
  * @property {string} [kind] A light's 'onTarget' or 'offTarget', or a card's 'yellow' or 'red'.
@@ -83,15 +84,30 @@ export function findBoardEvents(previousBout, nextBout, elapsedMs) {
   return events
 }
 
+/** Scores that were moved to the other side are not removed. */
+function countRemovedPoints(previousBout, { leftScore, rightScore }) {
+  const countAgainst = (left, right) =>
+    Math.max(previousBout.leftScore - left, 0) + Math.max(previousBout.rightScore - right, 0)
+  return Math.min(countAgainst(leftScore, rightScore), countAgainst(rightScore, leftScore))
+}
+
 function isClear(previousBout, nextBout, isAfterGap) {
-  const removedPointCount = getTotalScore(previousBout) - getTotalScore(nextBout)
-  const wasReset = nextBout.clockMs > previousBout.clockMs || nextBout.period < previousBout.period
+  const isPeriodReset = nextBout.period < previousBout.period
+  const isClockReset = nextBout.clockMs > previousBout.clockMs
   // Removing the only point also gives 0–0, but leaves the clock alone.
-  if (getTotalScore(nextBout) === 0) return getTopScore(previousBout) > 1 || wasReset
+  if (getTotalScore(nextBout) === 0)
+    return getTopScore(previousBout) > 1 || isPeriodReset || isClockReset
+  const maxCorrectedPoints = isClockReset && nextBout.period === 1 ? 1 : MAX_CORRECTED_POINTS
   return (
-    isAfterGap &&
-    (removedPointCount > MAX_CORRECTED_POINTS || nextBout.period < previousBout.period)
+    isAfterGap && (isPeriodReset || countRemovedPoints(previousBout, nextBout) > maxCorrectedPoints)
   )
+}
+
+/** Returns how far the bout's clock ran down between two readings. A break does not count. */
+export function getFencedMs(previousBout, nextBout, elapsedMs) {
+  const phase = getClockPhase(nextBout)
+  if (phase === 'break' || phase !== getClockPhase(previousBout)) return 0
+  return Math.min(Math.max(previousBout.clockMs - nextBout.clockMs, 0), elapsedMs)
 }
 
 /** Returns 'clear', 'swap', 'point', 'correction', or null if the score is unchanged. */

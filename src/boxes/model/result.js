@@ -40,10 +40,17 @@ export function mayBeFinished(segment) {
   return TARGET_SCORES.some((targetScore) => isBoutFinished(segment, targetScore))
 }
 
-function getSegmentWeight(segment) {
-  const pointCount = segment.points.length
-  if (pointCount === 0) return getTotalScore(segment.bout) > 0 ? 0.5 : 0
-  return pointCount + (mayBeFinished(segment) ? FINISHED_BOUT_WEIGHT : 0)
+/** Referees often clear the box without entering the last touch. */
+function isAtMatchPoint({ bout }) {
+  return TARGET_SCORES.includes(getTopScore(bout) + 1)
+}
+
+function getSegmentWeight(segment, wasCleared) {
+  const pointCount = segment.points.reduce((sum, { event }) => sum + event.gain, 0)
+  const wasFenced = pointCount > 0 || (segment.hasClockRun && segment.hasOnTargetLight)
+  const hasEnded = mayBeFinished(segment) || (wasCleared && isAtMatchPoint(segment))
+  const scoreWeight = getTotalScore(segment.bout) > 0 ? 0.5 : 0
+  return Math.max(pointCount, scoreWeight) + (wasFenced && hasEnded ? FINISHED_BOUT_WEIGHT : 0)
 }
 
 /**
@@ -52,9 +59,10 @@ function getSegmentWeight(segment) {
  */
 export function findMainResult(segments, chosenTargetScore = null) {
   if (segments.length === 0) return null
-  const segment = segments.reduce((best, candidate) =>
-    getSegmentWeight(candidate) >= getSegmentWeight(best) ? candidate : best,
+  const weights = segments.map((candidate) =>
+    getSegmentWeight(candidate, candidate !== segments.at(-1)),
   )
+  const segment = segments[weights.lastIndexOf(Math.max(...weights))]
   const { leftScore, rightScore, weapon } = segment.bout
   const isPartial = !segment.isEndObserved && !isBoutFinished(segment, chosenTargetScore)
   return { leftScore, rightScore, weapon, isPartial }

@@ -98,12 +98,20 @@ export function applyScoreEvents(segment, events) {
   }
 }
 
-/** Returns the ended segment. Counting a score down to 0–0 is a clear, and keeps the result. */
-export function closeSegment(segment, timestampMs, isAfterGap) {
+/** Returns `segment` as it was before the referee began to count it down by several points. */
+export function undoCountdown(segment, timestampMs) {
   const countdownStart = getCountdownStart(segment, timestampMs) ?? segment
   const removedPointCount = getTotalScore(countdownStart.bout) - getTotalScore(segment.bout)
-  const wasCountedDown = removedPointCount > 1 || getTopScore(segment.bout) === 1
-  return { ...(wasCountedDown ? countdownStart : segment), isEndObserved: !isAfterGap }
+  return removedPointCount > 1 ? countdownStart : segment
+}
+
+/** Returns the ended segment. Counting a score down to 0–0 is a clear, and keeps the result. */
+export function closeSegment(segment, timestampMs, isAfterGap) {
+  const isCountdownStep = getTopScore(segment.bout) === 1
+  const endedSegment =
+    (isCountdownStep && getCountdownStart(segment, timestampMs)) ||
+    undoCountdown(segment, timestampMs)
+  return { ...endedSegment, isEndObserved: !isAfterGap }
 }
 
 export function isCountdownComplete(segment, nextBout, timestampMs) {
@@ -120,7 +128,10 @@ export function isClearUndone(previousSegment, segment, nextBout, gapMs) {
     const isFirstPoint = getTopScore(nextBout) === 1 && segment.hasOnTargetLight
     return !isFirstPoint
   }
-  const isReachableFromZero = getTopScore(nextBout) <= 1 + gapMs / MIN_POINT_INTERVAL_MS
+  // One of the actions can be an épée double.
+  const maxActionCount = 1 + gapMs / MIN_POINT_INTERVAL_MS
+  const isReachableFromZero =
+    getTopScore(nextBout) <= maxActionCount && getTotalScore(nextBout) <= maxActionCount + 1
   return (
     !isReachableFromZero &&
     SIDES.every((side) => getScoreGain(previousSegment.bout, nextBout, side) >= 0)

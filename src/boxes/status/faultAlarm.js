@@ -12,8 +12,11 @@ const POSSIBLE_CHANGEOVER_MS = 30 * SECOND
 const EXPECTED_CHANGEOVER_MS = 1.5 * MINUTE
 
 function isRelayChange(bout, targetScore) {
-  const isTeamMatch = targetScore === TEAM_TARGET_SCORE || getTopScore(bout) > MAX_INDIVIDUAL_SCORE
-  return isTeamMatch && getTopScore(bout) % POINTS_PER_RELAY === 0
+  const topScore = getTopScore(bout)
+  const isTeamMatch = targetScore === TEAM_TARGET_SCORE || topScore > MAX_INDIVIDUAL_SCORE
+  return (
+    isTeamMatch && topScore % POINTS_PER_RELAY === 0 && topScore >= POINTS_PER_RELAY * bout.period
+  )
 }
 
 /** Referees often leave the last touch unentered. */

@@ -1,5 +1,6 @@
-import { useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { getGroupName, getLiveBout } from '../../boxes'
 import { getTimestampMs } from '../../clock'
@@ -12,7 +13,6 @@ import {
   selectListedIds,
   selectProfile,
 } from '../../redux'
-import { useTheme } from 'react-native-paper'
 import ListRow from '../controls/ListRow'
 import AppDialog from '../dialogs/AppDialog'
 import SignalBars from './SignalBars'
@@ -44,6 +44,9 @@ const IdentityDialog = ({ boxId }) => {
   )
   const [lastAdvert] = useState(() => ({ ...feed.getLastConfirmedAdvert(boxId) }))
   const age = describeAge(t, usePolled(getTimestampMs) - lastAdvert.timestampMs)
+  const closeDialog = useCallback(() => dispatch(questionBoxChanged(null)), [dispatch])
+
+  useEffect(() => feed.subscribe(boxId, { onIdChange: closeDialog }), [feed, boxId, closeDialog])
 
   return (
     <AppDialog
@@ -52,7 +55,7 @@ const IdentityDialog = ({ boxId }) => {
         lastAdvert.reading &&
         t('identity.lastKnown', { bout: describeBout(t, lastAdvert.reading), age })
       }
-      onClose={() => dispatch(questionBoxChanged(null))}
+      onClose={closeDialog}
     >
       {candidateIds.map((id) => (
         <LiveBoutRow key={id} boxId={id} onPress={() => dispatch(confirmBox(boxId, id))} />

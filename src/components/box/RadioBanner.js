@@ -4,7 +4,7 @@ import { useServices } from '../../hooks'
 import { selectUnavailableReason } from '../../redux'
 import Notice from '../layout/Notice'
 
-/** Says what keeps the radio from hearing, if anything does. */
+/** Shows why Bluetooth is unavailable, if it is. */
 const RadioBanner = () => {
   const { t } = useTranslation()
   const { scanner } = useServices()

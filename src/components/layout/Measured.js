@@ -1,24 +1,23 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { fill } from '../../theme'
 
-/** Takes all the room that it is given, and calls `children({ width, height })` once it knows it. */
+/** Fills its parent, and renders `children({ width, height })` once it has been measured. */
 const Measured = ({ style, children }) => {
   const [size, setSize] = useState(null)
 
-  function measure({ nativeEvent: { layout } }) {
+  function handleLayout({ nativeEvent: { layout } }) {
     const { width, height } = layout
-    // A covered screen can measure as nothing.
+    // A covered screen can have a size of zero.
     const isNew = width > 0 && height > 0 && (width !== size?.width || height !== size?.height)
     if (isNew) setSize({ width, height })
   }
 
   return (
-    <View style={[styles.room, style]} onLayout={measure}>
+    <View style={[fill, style]} onLayout={handleLayout}>
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>
   )
 }
-
-const styles = StyleSheet.create({ room: { flex: 1 } })
 
 export default Measured

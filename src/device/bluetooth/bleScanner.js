@@ -28,13 +28,13 @@ function driveRadio({ reportPacket, reportUnavailableReason }) {
   let isAsking = false
 
   function findUnavailableReason() {
-    const ofRadio = REASON_BY_RADIO_STATE[radioState]
-    if (ofRadio === 'unsupported') return ofRadio
-    return permissionError ?? ofRadio ?? REASON_BY_ERROR_CODE[scanErrorCode] ?? null
+    const radioReason = REASON_BY_RADIO_STATE[radioState]
+    if (radioReason === 'unsupported') return radioReason
+    return permissionError ?? radioReason ?? REASON_BY_ERROR_CODE[scanErrorCode] ?? null
   }
 
-  function update() {
-    // An unfiltered scan hears nothing in the background, and may not come back from there.
+  function updateScan() {
+    // An unfiltered scan receives nothing in the background, and may not resume afterwards.
     const isListening = subscriptions.length > 0 && AppState.currentState !== 'background'
     scan?.setEnabled(isListening && !isAsking && !permissionError && radioState === State.PoweredOn)
     reportUnavailableReason(findUnavailableReason())
@@ -47,18 +47,18 @@ function driveRadio({ reportPacket, reportUnavailableReason }) {
 
   function onOutcome(errorCode) {
     scanErrorCode = errorCode
-    update()
+    updateScan()
   }
 
   function onRadioState(state) {
     if (state !== radioState) scanErrorCode = null
     radioState = state
-    update()
+    updateScan()
   }
 
   // A permission prompt flips the app state, so asking from here would loop.
   async function onAppState(appState) {
-    if (appState !== 'active' || isAsking) return update()
+    if (appState !== 'active' || isAsking) return updateScan()
     permissionError = await findPermissionError()
     onRadioState(await manager.state())
   }
@@ -71,7 +71,7 @@ function driveRadio({ reportPacket, reportUnavailableReason }) {
     } finally {
       permissionError = await findPermissionError()
       isAsking = false
-      update()
+      updateScan()
     }
   }
 
@@ -89,7 +89,7 @@ function driveRadio({ reportPacket, reportUnavailableReason }) {
     },
     stop() {
       subscriptions.splice(0).forEach((subscription) => subscription.remove())
-      update()
+      updateScan()
     },
     retry: askPermission,
     openSettings: () => openSettingsFor(findUnavailableReason()),

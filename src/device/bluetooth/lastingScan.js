@@ -5,7 +5,7 @@ import { createErrorLogger } from '../../logger'
 
 // The defaults silence idle boxes on iOS and leave gaps of seconds on Android.
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency }
-// Both systems slow or mute an old scan without a word.
+// Both systems slow or mute an old scan and report no error.
 const RENEW_AFTER_MS = MINUTE
 // Android refuses a sixth start in 30 s.
 const MAX_STARTS = 5
@@ -24,7 +24,7 @@ export function createLastingScan(manager, { onDevice, onOutcome }) {
   let failureCount = 0
   let timer = null
 
-  function schedule(delayMs, step) {
+  function scheduleStep(delayMs, step) {
     clearTimeout(timer)
     timer = setTimeout(step, delayMs)
   }
@@ -35,13 +35,13 @@ export function createLastingScan(manager, { onDevice, onOutcome }) {
 
   function handleError(error) {
     if (!isEnabled) return
-    schedule(Math.min(SECOND * 2 ** failureCount++, MAX_BACKOFF_MS), startScan)
+    scheduleStep(Math.min(SECOND * 2 ** failureCount++, MAX_BACKOFF_MS), startScan)
     onOutcome(error.errorCode)
   }
 
   function handleStableStart() {
     failureCount = 0
-    schedule(RENEW_AFTER_MS, startScan)
+    scheduleStep(RENEW_AFTER_MS, startScan)
     onOutcome(null)
   }
 
@@ -50,10 +50,10 @@ export function createLastingScan(manager, { onDevice, onOutcome }) {
       (startedAt) => getTimestampMs() - startedAt < STARTS_WINDOW_MS,
     )
     if (recentStarts.length >= MAX_STARTS) {
-      return schedule(recentStarts[0] + STARTS_WINDOW_MS - getTimestampMs(), startScan)
+      return scheduleStep(recentStarts[0] + STARTS_WINDOW_MS - getTimestampMs(), startScan)
     }
     recentStarts.push(getTimestampMs())
-    schedule(STABLE_AFTER_MS, handleStableStart)
+    scheduleStep(STABLE_AFTER_MS, handleStableStart)
     // A start with no stop before it leaks the earlier listener, even after an error.
     stopScan()
     manager

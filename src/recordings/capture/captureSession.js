@@ -38,7 +38,7 @@ export function startCaptureSession(
 
     /** Resolves once the camera has ended, whether or not `stop` was called. */
     async waitForCamera() {
-      draft.cameraUri = await capture.result
+      draft.cameraUri = (await capture.result) ?? findCameraFile(files, draft)?.uri
       journal.close()
     },
 
@@ -46,7 +46,7 @@ export function startCaptureSession(
     async save(targetScore) {
       if (draft.stoppedMs === null) draft.endedMs ??= estimateEndMs()
       await journal.waitForWrites()
-      video ??= await inspectVideo({ files, videos }, draft)
+      if (video === undefined) video = await inspectVideo({ files, videos }, draft)
       if (!video) {
         await eraseRecordings({ database, files }, [draft.id])
         return null

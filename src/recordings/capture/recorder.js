@@ -4,7 +4,7 @@ import { SECOND } from '../../time'
 import { getUsableBytes } from '../freeSpace'
 import { isPlayable } from '../recording'
 import { startCaptureSession } from './captureSession'
-import { createRecorderMachine, isCapturing } from './recorderMachine'
+import { createRecorderMachine, isCameraInUse, isCapturing } from './recorderMachine'
 
 const STOP_ENABLED_AFTER_MS = SECOND
 const FREE_SPACE_INTERVAL_MS = SECOND
@@ -22,7 +22,7 @@ const SAVE_RETRY_INTERVAL_MS = 3 * SECOND
  * @param {(context: string, error: Error, message: string) => void} host.onError
  */
 export function createRecorder(services, host) {
-  const { camera, files, lifeCycle } = services
+  const { camera, files, lifeCycle, videos } = services
   const machine = createRecorderMachine()
   const { sendEvent, getState } = machine
   let session = null
@@ -98,13 +98,17 @@ export function createRecorder(services, host) {
 
     /** Without a `setup`, the box, zoom and sides stay as they were. Returns the close function. */
     openScreen(setup) {
+      const cleanups = [
+        machine.subscribe(() => videos.setCameraInUse(isCameraInUse(getState()))),
+        lifeCycle.onForegroundChange(handleForegroundChange),
+      ]
       sendEvent('screenOpened', setup)
       checkFreeSpace()
       const timer = setInterval(checkFreeSpace, FREE_SPACE_INTERVAL_MS)
-      const unsubscribe = lifeCycle.onForegroundChange(handleForegroundChange)
       return () => {
         clearInterval(timer)
-        unsubscribe()
+        cleanups.forEach((cleanup) => cleanup())
+        videos.setCameraInUse(false)
         stopRecording('interrupted')
       }
     },

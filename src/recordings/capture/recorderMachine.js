@@ -91,6 +91,10 @@ export function isCapturing({ status }) {
   return status === 'starting' || status === 'recording'
 }
 
+export function isCameraInUse({ status }) {
+  return status !== 'saving' && status !== 'finished'
+}
+
 export function isRecorderBusy(state) {
   return isCapturing(state) || state.status === 'saving'
 }

@@ -85,11 +85,20 @@ export function createExportSession(
     }
   }
 
-  async function prepareJob() {
-    await exporter.removeOutput()
-    const requiredBytes = estimateExportBytes(plan) * SIZE_SAFETY_FACTOR
+  async function assertFreeSpace(requiredBytes) {
     if (requiredBytes > getUsableBytes(await files.getFreeBytes()))
       throw new StorageFullError(`The export needs ${requiredBytes} bytes`)
+  }
+
+  // On iOS, appending to a file on a full disk raises a native exception.
+  async function writeOutput(position, base64) {
+    await assertFreeSpace(base64.length)
+    if (machine.getState().status === 'rendering') await exporter.writeBase64(position, base64)
+  }
+
+  async function prepareJob() {
+    await exporter.removeOutput()
+    await assertFreeSpace(estimateExportBytes(plan) * SIZE_SAFETY_FACTOR)
 
     const { id, videoUri, nudgeMs, swapped, leftName, rightName } = recording
     const rows = selectPlanRows(await library.readRows(id), plan, nudgeMs)
@@ -143,7 +152,7 @@ export function createExportSession(
       readSource: exposeToPage((position, length) =>
         exporter.readBase64(sourceUri, position, length),
       ),
-      writeOutput: exposeToPage(exporter.writeBase64),
+      writeOutput: exposeToPage(writeOutput),
       reportProgress: exposeToPage((progress) => machine.sendEvent('progressed', progress)),
       reportSuccess: exposeToPage(() => void shareOutput()),
       reportFailure: async (errorCode, message) => abortExport(errorCode, new Error(message)),

@@ -28,11 +28,15 @@ export function isNearCue(cue, positionMs) {
   )
 }
 
+function findLastLeadInIndex(cues, positionMs) {
+  return findLastIndexAt(cues, positionMs + LEAD_IN_MS + SEEK_TOLERANCE_MS)
+}
+
 /** Returns the index of the selected cue, else of the last cue whose lead-in has begun, or -1. */
 export function findCurrentCueIndex(cues, { positionMs, selectedCue }) {
   const selectedIndex = selectedCue ? cues.indexOf(selectedCue) : -1
   if (selectedIndex >= 0) return selectedIndex
-  const index = findLastIndexAt(cues, positionMs + LEAD_IN_MS + SEEK_TOLERANCE_MS)
+  const index = findLastLeadInIndex(cues, positionMs)
   // Every cue of the first two seconds has its lead-in at 0, so each counts from its own time.
   return cues[index]?.tMs <= LEAD_IN_MS + SEEK_TOLERANCE_MS
     ? findLastIndexAt(cues, positionMs - 1)
@@ -46,7 +50,11 @@ export function findNextCue(cues, playbackState) {
 /** Returns the current cue to replay it, or the one before if its lead-in has only just begun. */
 export function findPreviousCue(cues, playbackState) {
   const { positionMs, isPlaying, speed } = playbackState
-  const index = findCurrentCueIndex(cues, playbackState)
+  // Go to the hit selects a point, and moves to its light, which can be several cues earlier.
+  const index = Math.min(
+    findCurrentCueIndex(cues, playbackState),
+    findLastLeadInIndex(cues, positionMs),
+  )
   if (index < 0) return null
   const toleranceMs = isPlaying ? SECOND_PRESS_MS * speed : SEEK_TOLERANCE_MS
   return positionMs - getLeadInMs(cues[index].tMs) > toleranceMs

@@ -1,5 +1,9 @@
 import { isTimerTick } from '../../boxes'
+import { SECOND } from '../../time'
 import { unpackState } from './storedState'
+
+// The end of a video is known only roughly, and the last point is often entered as it ends.
+const END_TOLERANCE_MS = 3 * SECOND
 
 /** In `items`, sorted by time, returns the index of the last one at or before `timeMs`, or -1. */
 export function findLastIndexAt(items, timeMs, getTimeMs = (item) => item.tMs) {
@@ -21,9 +25,11 @@ export function findRowIndexAt(rows, timeMs) {
   )
 }
 
-/** Moves time zero from the Start press to the first frame, and drops the rows before it. */
+/** Moves time zero from the Start press to the first frame, and drops the rows outside the video. */
 export function alignRows(rows, cameraDelayMs, durationMs) {
-  return rows.slice(findRowIndexAt(rows, cameraDelayMs)).map(([tMs, isTouch, state]) => {
+  const startIndex = findRowIndexAt(rows, cameraDelayMs)
+  const endIndex = findRowIndexAt(rows, cameraDelayMs + durationMs + END_TOLERANCE_MS) + 1
+  return rows.slice(startIndex, endIndex).map(([tMs, isTouch, state]) => {
     const videoMs = Math.min(Math.max(tMs - cameraDelayMs, 0), durationMs)
     return [videoMs, videoMs > 0 ? isTouch : 0, state]
   })

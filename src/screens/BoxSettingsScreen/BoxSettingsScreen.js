@@ -30,7 +30,7 @@ const BoxSettingsScreen = ({ navigation }) => {
   const boxId = useRouteBoxId()
   const name = useBoxName(boxId)
   const hasProfile = useSelector((state) => Boolean(selectProfile(state, boxId)))
-  const othersWatched = useSelector(selectWatchedIds).filter((id) => id !== boxId).length
+  const otherWatchedCount = useSelector(selectWatchedIds).filter((id) => id !== boxId).length
   const { values, errorCode, isDuplicate, isDirty, editValues, saveValues } = useProfileForm(boxId)
   const [dialog, setDialog] = useState(null)
   const isDone = useRef(false)
@@ -39,8 +39,8 @@ const BoxSettingsScreen = ({ navigation }) => {
     isDone.current ? navigation.dispatch(data.action) : setDialog('discard'),
   )
 
-  function leaveAfter(step) {
-    step?.()
+  function closeScreen(beforeClose) {
+    beforeClose?.()
     isDone.current = true
     navigation.goBack()
   }
@@ -63,8 +63,8 @@ const BoxSettingsScreen = ({ navigation }) => {
           </View>
           <SwitchRow
             title={t('boxSettings.watch')}
-            description={t('boxSettings.places', {
-              used: othersWatched + Number(values.watched),
+            description={t('boxSettings.watchCount', {
+              used: otherWatchedCount + Number(values.watched),
               max: MAX_WATCHED,
             })}
             isOn={values.watched}
@@ -84,7 +84,7 @@ const BoxSettingsScreen = ({ navigation }) => {
               mode="contained"
               label={t('common.save')}
               disabled={Boolean(errorCode)}
-              onPress={() => leaveAfter(saveValues)}
+              onPress={() => closeScreen(saveValues)}
             />
             {hasProfile && (
               <ActionButton
@@ -111,7 +111,7 @@ const BoxSettingsScreen = ({ navigation }) => {
             title={t('boxSettings.forgetQuestion', { name })}
             help={t('boxSettings.forgetHelp')}
             confirmLabel={t('boxSettings.forgetConfirm')}
-            onConfirm={() => leaveAfter(() => dispatch(profileForgotten(boxId)))}
+            onConfirm={() => closeScreen(() => dispatch(profileForgotten(boxId)))}
             onClose={() => setDialog(null)}
           />
         )}
@@ -120,7 +120,7 @@ const BoxSettingsScreen = ({ navigation }) => {
             title={t('boxSettings.discardQuestion')}
             help={t('boxSettings.discardHelp')}
             confirmLabel={t('boxSettings.discard')}
-            onConfirm={leaveAfter}
+            onConfirm={closeScreen}
             onClose={() => setDialog(null)}
           />
         )}

@@ -23,16 +23,16 @@ export default function useProfileForm(boxId) {
   const colourOnWatch = useSelector((state) => selectColourOnWatch(state, boxId))
   const [edits, setEdits] = useState({})
 
-  const ownName = getStripNumber(boxId) === null ? '' : getBoxName(t, boxId)
-  const saved = {
-    label: profiles[boxId]?.stripLabel ?? ownName,
+  const defaultName = getStripNumber(boxId) === null ? '' : getBoxName(t, boxId)
+  const savedValues = {
+    label: profiles[boxId]?.stripLabel ?? defaultName,
     colour: useSelector((state) => selectProfileColour(state, boxId)),
     targetScore: profiles[boxId]?.targetScore ?? null,
     watched: useSelector((state) => selectIsWatched(state, boxId)),
   }
-  const isNewlyWatched = edits.watched && !saved.watched
-  const values = { ...saved, ...(isNewlyWatched && { colour: colourOnWatch }), ...edits }
-  const isRelabelled = values.label !== saved.label
+  const isNewlyWatched = edits.watched && !savedValues.watched
+  const values = { ...savedValues, ...(isNewlyWatched && { colour: colourOnWatch }), ...edits }
+  const isRelabelled = values.label !== savedValues.label
 
   const isDuplicate = [...listedIds, ...Object.keys(profiles)].some(
     (id) =>
@@ -43,12 +43,12 @@ export default function useProfileForm(boxId) {
   return {
     values,
     isDuplicate,
-    isDirty: !shallowEqual(values, saved),
+    isDirty: !shallowEqual(values, savedValues),
     errorCode: isRelabelled ? validateName(values.label, MAX_LABEL_LENGTH) : null,
 
     editValues(changes) {
       if (changes.watched && !dispatch(checkWatchCapacity(boxId))) return
-      setEdits((earlier) => ({ ...earlier, ...changes }))
+      setEdits((previousEdits) => ({ ...previousEdits, ...changes }))
     },
 
     saveValues() {

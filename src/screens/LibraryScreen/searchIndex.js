@@ -11,11 +11,14 @@ export function buildSearchIndex(recordings, tagsById, t) {
 
   return recordings.map((recording) => {
     const { title, boxId, stripLabel, weapon, tagIds, startedAt } = recording
+    const defaultName = boxId ? getStripName(boxId) : getRecordingTitle(translateKey, recording)
+    // A box that is labelled "Strip 4" is not strip 1, whatever it advertises.
+    const isRenumbered = stripLabel && tokenize(stripLabel)[0] === tokenize(defaultName)[0]
     const texts = [
       title,
       describeFencers(translateKey, recording),
       stripLabel,
-      boxId ? getStripName(boxId) : getRecordingTitle(translateKey, recording),
+      !isRenumbered && defaultName,
       weapon && translateKey(`box.weapon.${weapon}`),
       ...tagIds.map((tagId) => tagsById[tagId].name),
     ]

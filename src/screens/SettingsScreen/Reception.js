@@ -8,7 +8,7 @@ import { GUTTER, row, themedStyles, typefaces } from '../../theme'
 
 const DIAGNOSTIC_COUNTERS = ['decoded', 'bad', 'foreign']
 
-/** The debug counters, and what they mean: hearing nothing is not the same as not decoding. */
+/** Shows the packet counters, which distinguish no reception from a decoding failure. */
 const Reception = () => {
   const { t, i18n } = useTranslation()
   const styles = useStyles()

@@ -36,7 +36,7 @@ const ArrangeRow = ({ boxId, isFirst, isLast, onRemove }) => {
   )
 }
 
-/** Does with buttons what dragging does. */
+/** Reorders and removes tiles with buttons, as an alternative to dragging. */
 const ArrangeDialog = ({ onClose }) => {
   const { t } = useTranslation()
   const dispatch = useDispatch()

@@ -5,16 +5,16 @@ import Sortable from 'react-native-sortables'
 /** A button that shares its touches with the drag. `actions` are extras for a screen reader. */
 const TileButton = ({ label, onPress, actions = [], style, children }) => {
   const [isPressed, setIsPressed] = useState(false)
-  const everyAction = [{ name: 'activate', run: onPress }, ...actions]
+  const allActions = [{ name: 'activate', run: onPress }, ...actions]
 
   return (
     <Sortable.Touchable
       accessible
       role="button"
       aria-label={label}
-      accessibilityActions={everyAction.map(({ run, ...action }) => action)}
+      accessibilityActions={allActions.map(({ run, ...action }) => action)}
       onAccessibilityAction={({ nativeEvent }) =>
-        everyAction.find(({ name }) => name === nativeEvent.actionName).run()
+        allActions.find(({ name }) => name === nativeEvent.actionName).run()
       }
       onTap={onPress}
       onTouchesDown={() => setIsPressed(true)}

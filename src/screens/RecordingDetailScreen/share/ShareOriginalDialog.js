@@ -11,17 +11,17 @@ const ShareOriginalDialog = ({ recording, onClose }) => {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
-  const shareVideo = useEffectEvent(() => dispatch(shareOriginalVideo(recording)))
+  const shareVideo = useEffectEvent((signal) => dispatch(shareOriginalVideo(recording, signal)))
   const closeDialog = useEffectEvent(onClose)
 
   useEffect(() => {
-    let isOpen = true
-    shareVideo().then(() => isOpen && closeDialog())
-    return () => void (isOpen = false)
+    const controller = new AbortController()
+    shareVideo(controller.signal).then(() => !controller.signal.aborted && closeDialog())
+    return () => controller.abort()
   }, [])
 
   return (
-    <AppDialog title={t('share.preparing')} closeLabel={t('common.close')} onClose={onClose}>
+    <AppDialog title={t('share.preparing')} onClose={onClose}>
       <ActivityIndicator size="large" aria-label={t('common.loading')} color={colors.primary} />
     </AppDialog>
   )
