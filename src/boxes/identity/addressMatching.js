@@ -14,7 +14,7 @@ const IMPOSSIBLE_COST = 1e6
 // The phone can move to another strip, so the RSSI change that means nothing grows with time.
 const MIN_RSSI_TOLERANCE_DB = 9
 const MAX_RSSI_TOLERANCE_DB = 22
-const RSSI_DECORRELATION_MS = 30 * SECOND
+const RSSI_DECORRELATION_MS = 20 * SECOND
 const MAX_RSSI_COST = 8
 
 function getSignalCost(previousRssi, nextRssi, elapsedMs) {
