@@ -6,7 +6,13 @@ const HIGHLIGHT_MS = 3 * SECOND
 // Short and fault bits flicker in normal fencing, so their icons outlast them.
 const WIRING_HOLD_MS = 1.5 * SECOND
 const WIRING_FLAGS = ['shortLeft', 'shortRight', 'faultLeft', 'faultRight']
-const IS_TIMER_FIELD = { clockMs: true, breakMs: true, priorityMs: true, passivityMs: true }
+const IS_TIMER_FIELD = {
+  clockMs: true,
+  clockRunning: true,
+  breakMs: true,
+  priorityMs: true,
+  passivityMs: true,
+}
 
 function floorToTenths(durationMs) {
   return durationMs && durationMs - (durationMs % 100)
@@ -17,15 +23,28 @@ function getTimedHit(hit, { hideExtraHits }) {
   return !hideExtraHits && (hit?.kind === 'late' || hit?.kind === 'whipover') ? hit : null
 }
 
+// Most fields are primitives or shared objects, so this is much faster than a deep comparison.
+function haveEqualFields(previousBout, nextBout, isIgnoredField = {}) {
+  for (const field in nextBout) {
+    if (nextBout[field] === previousBout[field] || isIgnoredField[field]) continue
+    if (!isEqual(nextBout[field], previousBout[field])) return false
+  }
+  return true
+}
+
+export function differsOnlyInTimers(previousBout, nextBout) {
+  return haveEqualFields(previousBout, nextBout, IS_TIMER_FIELD)
+}
+
 /** True if nothing differs between two bouts but timers that ran on. */
 export function isTimerTick(previousBout, nextBout) {
   const runMs = previousBout.clockMs - nextBout.clockMs
   const wasClockSet = runMs < 0 || (runMs > 0 && !nextBout.clockRunning)
-  if (wasClockSet) return false
-  for (const field in nextBout) {
-    if (!IS_TIMER_FIELD[field] && !isEqual(nextBout[field], previousBout[field])) return false
-  }
-  return true
+  return (
+    !wasClockSet &&
+    previousBout.clockRunning === nextBout.clockRunning &&
+    differsOnlyInTimers(previousBout, nextBout)
+  )
 }
 
 /** Derives the Bout that is drawn from one box's readings. */
@@ -82,7 +101,7 @@ export function createBoutDisplay() {
   function getBout(timestampMs) {
     if (timestampMs < boutExpiryMs) return bout
     const nextBout = buildBout(timestampMs)
-    if (!isEqual(nextBout, bout)) bout = nextBout
+    if (!bout || !haveEqualFields(bout, nextBout)) bout = nextBout
     boutExpiryMs = Math.min(
       ...Object.values(heldUntilMs).filter((untilMs) => untilMs > timestampMs),
     )

@@ -88,7 +88,7 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
       const source = registry.addAdvert(packet, reading, lastAdvertMs)
       if (source) deliverAdvert(source, source)
     }
-    publisher.endBatch()
+    publisher.endBatch(lastAdvertMs)
   }
 
   function updateFact(name, value) {
@@ -108,7 +108,7 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
       updateFact('unconfirmedIds', registry.listUnconfirmedIds())
       onSnapshots(registry.createSnapshots(timestampMs))
     }
-    publisher.endBatch()
+    publisher.endBatch(timestampMs)
   }
 
   function publishIdentityChange() {
@@ -129,13 +129,13 @@ export function createFeed({ getProfile, getTargetScore, onChange, onBoxIdChange
   return {
     /** Handles the packets of `scanner`. Returns the function that disconnects it. */
     connectScanner(scanner) {
-      const cleanups = [scanner.onPacket(handlePacket), publisher.startTimer()]
+      const unsubscribe = scanner.onPacket(handlePacket)
       const timers = [
         setInterval(updateBoxes, TICK_INTERVAL_MS),
         setInterval(runMaintenance, MAINTENANCE_INTERVAL_MS),
       ]
       return () => {
-        cleanups.forEach((cleanup) => cleanup())
+        unsubscribe()
         timers.forEach((timer) => clearInterval(timer))
       }
     },

@@ -1,28 +1,29 @@
+import { getTimestampMs } from '../clock'
 import { TENTHS_UNDER_MS } from '../time'
-import { isTimerTick } from './displayedBout'
+import { differsOnlyInTimers } from './displayedBout'
 
-// A divisor of one second, so that every clock still advances at a constant rate.
+const FRAME_MS = 16
 const LOW_PRIORITY_INTERVAL_MS = 500
 
-/** False if only the signal bars, the status or a running timer's whole seconds changed. */
+/** False if only the signal bars, the status or a timer's whole seconds changed. */
 function isHighPriority(previousView, { bout, presence }) {
   if (presence !== previousView.presence || !bout || !previousView.bout) return true
   if (bout === previousView.bout) return false
-  return bout.clockMs < TENTHS_UNDER_MS || !isTimerTick(previousView.bout, bout)
+  return bout.clockMs < TENTHS_UNDER_MS || !differsOnlyInTimers(previousView.bout, bout)
 }
 
 /**
- * Batches changes into at most one `publish` call per frame. The first high-priority batch of a
- * frame is published synchronously. Low-priority changes wait up to LOW_PRIORITY_INTERVAL_MS.
+ * Batches changes into few `publish` calls. A batch is published synchronously unless the previous
+ * one was less than a frame ago or, for low-priority changes, less than LOW_PRIORITY_INTERVAL_MS.
  */
 export function createPublisher(publish) {
   const pendingViews = new Map()
   let pendingFacts = null
   let hasHighPriorityChange = false
-  let hasFlushedThisFrame = false
+  let isFrameRequested = false
+  let lastFlushMs = -Infinity
 
   function flushChanges() {
-    hasHighPriorityChange = false
     if (!pendingFacts && pendingViews.size === 0) return
     const batch = {
       views: Array.from(pendingViews, ([boxId, view]) => ({ boxId, view })),
@@ -30,30 +31,28 @@ export function createPublisher(publish) {
     }
     pendingViews.clear()
     pendingFacts = null
+    hasHighPriorityChange = false
+    lastFlushMs = getTimestampMs()
     publish(batch)
   }
 
   function handleAnimationFrame() {
-    hasFlushedThisFrame = false
-    endBatch()
-  }
-
-  /** Call after each consistent set of changes. */
-  function endBatch() {
-    if (!hasHighPriorityChange || hasFlushedThisFrame) return
-    hasFlushedThisFrame = true
-    requestAnimationFrame(handleAnimationFrame)
-    flushChanges()
+    isFrameRequested = false
+    if (hasHighPriorityChange) flushChanges()
   }
 
   return {
-    endBatch,
     flushChanges,
 
-    /** Starts the low-priority timer, and returns the function that stops it. */
-    startTimer() {
-      const timer = setInterval(flushChanges, LOW_PRIORITY_INTERVAL_MS)
-      return () => clearInterval(timer)
+    /** Call after each consistent set of changes, and several times a second. */
+    endBatch(timestampMs) {
+      const intervalMs = hasHighPriorityChange ? FRAME_MS : LOW_PRIORITY_INTERVAL_MS
+      if (timestampMs - lastFlushMs >= intervalMs) {
+        flushChanges()
+      } else if (hasHighPriorityChange && !isFrameRequested) {
+        isFrameRequested = true
+        requestAnimationFrame(handleAnimationFrame)
+      }
     },
 
     setView(boxId, view, previousView) {

@@ -181,8 +181,8 @@ describe('publishing', () => {
     expect(harness.batchCount).toBe(batchCount + 2)
   })
 
-  test('defers a whole-second clock update to the next batch interval', () => {
-    harness.advertise(1100, { clockMs: 11_000, clockRunning: true })
+  test('defers a whole-second clock update that closely follows a batch', () => {
+    harness.advertise(100, { clockMs: 11_000, clockRunning: true })
     harness.hall.advertise(createPacket({ clockMs: 10_000, clockRunning: true }))
     expect(getView().bout.clockMs).toBe(11_000)
     harness.advertise(400)
@@ -190,7 +190,7 @@ describe('publishing', () => {
   })
 
   test('sends a clock update under 10 s at once', () => {
-    harness.advertise(1100, { clockMs: 10_000, clockRunning: true })
+    harness.advertise(100, { clockMs: 10_000, clockRunning: true })
     harness.hall.advertise(createPacket({ clockMs: 9900, clockRunning: true }))
     expect(getView().bout.clockMs).toBe(9900)
   })

@@ -12,6 +12,7 @@ import {
   commitAssignments,
   createStripGroup,
   getEstablishedBoxes,
+  isGroupSettled,
   isTransient,
   removeBox,
 } from './stripGroup'
@@ -36,6 +37,7 @@ const REPLACED_SOURCE_RETENTION_MS = 30 * MINUTE
 export function createAddressRegistry(host) {
   const sourcesByAddress = new Map()
   const groupsByName = new Map()
+  const unsettledGroups = new Set()
   const namelessSources = new Set()
   const renumberings = createRenumberingTracker(host)
 
@@ -50,6 +52,11 @@ export function createAddressRegistry(host) {
   function getGroup(name) {
     if (!groupsByName.has(name)) groupsByName.set(name, createStripGroup(name, host))
     return groupsByName.get(name)
+  }
+
+  function addPendingSource(name, source) {
+    getGroup(name).pendingSources.add(source)
+    unsettledGroups.add(getGroup(name))
   }
 
   function removeSource(source) {
@@ -73,7 +80,7 @@ export function createAddressRegistry(host) {
       }
     }
     sourcesByAddress.set(address, source)
-    if (source.name) getGroup(source.name).pendingSources.add(source)
+    if (source.name) addPendingSource(source.name, source)
     else namelessSources.add(source)
     return source
   }
@@ -112,9 +119,12 @@ export function createAddressRegistry(host) {
         const name = inferGroupName(source, listBoxes(), { listeningSinceMs, timestampMs })
         if (!name) continue
         namelessSources.delete(source)
-        getGroup(name).pendingSources.add(source)
+        addPendingSource(name, source)
       }
-      groupsByName.forEach((group) => updateAssignments(group, timestampMs))
+      for (const group of unsettledGroups) {
+        updateAssignments(group, timestampMs)
+        if (isGroupSettled(group)) unsettledGroups.delete(group)
+      }
       renumberings.resolveDepartures(getSource)
     },
 

@@ -112,8 +112,6 @@ function establishLastingTwins(group) {
 }
 
 export function updateAssignments(group, timestampMs) {
-  const isSettled = (box) => !isProvisional(box) && !box.isUnconfirmed && !isTransient(box)
-  if (group.pendingSources.size === 0 && group.boxes.every(isSettled)) return
   const isLive = (source) => timestampMs - source.timestampMs < FADING_AFTER_MS
   const findReadySources = () =>
     [...group.pendingSources].filter((source) => isLive(source) && isReady(group, source))

@@ -45,6 +45,12 @@ export function isTransient(box) {
   return box.transientSinceMs !== null
 }
 
+/** True if nothing can change until a new source arrives. */
+export function isGroupSettled({ boxes, pendingSources }) {
+  const isOpen = (box) => isProvisional(box) || isTransient(box) || box.isUnconfirmed
+  return pendingSources.size === 0 && !boxes.some(isOpen)
+}
+
 export function isQuiet(group, oldSource, newSource) {
   return hasGoneQuiet(oldSource, newSource, group.boxes.length > 1)
 }

@@ -29,6 +29,21 @@ const WatchToggle = ({ boxId }) => {
   )
 }
 
+const Names = memo(function Names({ boxId, name, weapon }) {
+  const styles = useStyles()
+  return (
+    <>
+      <ColourDot boxId={boxId} />
+      <View style={styles.names}>
+        <Text variant="titleMedium">{name}</Text>
+        <Text variant="bodySmall" style={styles.detail}>
+          {[boxId, weapon].filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+    </>
+  )
+})
+
 const Summary = ({ boxId }) => {
   const styles = useStyles()
   const { colors } = useTheme()
@@ -45,13 +60,7 @@ const Summary = ({ boxId }) => {
       onLongPress={() => dispatch(watchBox(boxId))}
     >
       <View style={styles.summary}>
-        <ColourDot boxId={boxId} />
-        <View style={styles.names}>
-          <Text variant="titleMedium">{name}</Text>
-          <Text variant="bodySmall" style={styles.detail}>
-            {[boxId, weapon].filter(Boolean).join(' · ')}
-          </Text>
-        </View>
+        <Names boxId={boxId} name={name} weapon={weapon} />
         <RowScore boxId={boxId} status={status} />
         <SignalBars boxId={boxId} color={colors.onSurface} />
       </View>
