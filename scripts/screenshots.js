@@ -18,11 +18,26 @@ const BOXES = [
   { weapon: 'epee', leftScore: 4, rightScore: 4, priority: 'right', clockMs: 41_000 },
   { weapon: 'sabre', leftScore: 8, rightScore: 6, onBreak: true, clockMs: 52_000, scoredLast: 'left' },
   { weapon: 'epee', leftScore: 13, rightScore: 14, period: 3, clockMs: 8400, hitLeft: ON_TARGET, hitRight: ON_TARGET },
-  { weapon: 'sabre', leftScore: 3, rightScore: 5, scoredLast: 'right', hitRight: ON_TARGET },
+  { weapon: 'sabre', leftScore: 3, rightScore: 4, isPool: true, scoredLast: 'right', hitRight: ON_TARGET },
   { leftScore: 15, rightScore: 11, period: 3, clockMs: 64_000, scoredLast: 'left' },
-  { sleeping: true },
+  { leftScore: 2, rightScore: 1, isPool: true, clockMs: 141_000, shortLeft: true },
   { weapon: 'epee', leftScore: 7, rightScore: 5, period: 2, clockMs: 128_000, passivityMs: 12_000 },
 ].map((fields, index) => ({ strip: index + 1, rssi: -52 - 5 * index, ...fields }))
+
+const RECORDINGS = [
+  {
+    strip: 8,
+    rightName: 'Chen',
+    tags: ['Winter Open', 'final'],
+    bout: { weapon: 'foil', target: 15, seed: 3 },
+  },
+  ...['Okafor', 'Lindqvist', 'Rossi', 'Haddad', 'Novak'].map((rightName) => ({
+    strip: 3,
+    rightName,
+    weapon: 'foil',
+    tags: ['Winter Open', 'pool'],
+  })),
+].map((fields) => ({ leftName: 'Maya', ...fields }))
 
 async function saveScreenshot({ page }, name) {
   await page.mouse.move(0, 0)
@@ -32,6 +47,7 @@ async function saveScreenshot({ page }, name) {
 
 async function captureRepeaterScreens(app) {
   await app.watch(1, 2, 3, 4)
+  await app.text('Check strip').waitFor()
   await saveScreenshot(app, 'scanner')
   await app.watch(5, 6, 7, 8)
 
@@ -49,30 +65,35 @@ async function captureRepeaterScreens(app) {
   await app.back()
 }
 
-async function scoreTouch(app, side) {
-  await app.page.waitForTimeout(2500)
-  await app.referee(8, 'hit', side)
-  await app.page.waitForTimeout(1500)
-  await app.referee(8, 'lightsOut')
-  await app.referee(8, 'award', side)
-}
-
-async function captureRecordingScreens(app) {
+async function captureRecorder(app) {
   await app.page.setViewportSize(PHONE_LANDSCAPE)
   await app.openRecorder('Strip 8')
   await app.recordBout(async () => {
-    for (const side of ['left', 'right', 'left']) await scoreTouch(app, side)
+    await app.text('00:04').waitFor()
+    await app.referee(8, 'hit', 'left')
     await saveScreenshot(app, 'recorder')
   })
+}
 
+async function captureReviewScreens(app) {
   await app.page.setViewportSize(PHONE_PORTRAIT)
   await app.page.emulateMedia({ colorScheme: 'light' })
-  await app.addTag('table of 16')
-  await app
-    .testId('touch-marker')
-    .nth(2)
-    .click({ position: { x: 9, y: 6 } })
+  await app.addSamples(RECORDINGS)
+  await app.button('Library').click()
+  await saveScreenshot(app, 'library')
+
+  await app.testId('recording-row').first().click()
+  await app.chip('Points only').click()
+  await app.testId('touch-row').nth(2).click()
+  await app.button('Go to the hit').click()
+  await app.button('One frame forward').click({ clickCount: 9 })
   await saveScreenshot(app, 'player')
+
+  await app.button('Share').click()
+  await saveScreenshot(app, 'share')
+  await app.button('Close').click({ position: { x: 2, y: 2 } })
+  await app.back()
+  await app.back()
 }
 
 withBrowser(async (newPage) => {
@@ -80,5 +101,6 @@ withBrowser(async (newPage) => {
   await app.open()
   await app.addBoxes(...BOXES)
   await captureRepeaterScreens(app)
-  await captureRecordingScreens(app)
+  await captureReviewScreens(app)
+  await captureRecorder(app)
 })
