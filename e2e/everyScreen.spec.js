@@ -1,6 +1,6 @@
 const { AxeBuilder } = require('@axe-core/playwright')
 const { test, expect } = require('./support/test')
-const { tour } = require('./support/tour')
+const { visitEveryScreen } = require('./support/tour')
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa']
 const DIMMED_BOX = '[data-testid^="box-"][style*="opacity: 0."]'
@@ -44,7 +44,7 @@ for (const [width, height, colorScheme] of [
       page,
     }) => {
       test.slow()
-      await tour(app, async (screen) => {
+      await visitEveryScreen(app, async (screen) => {
         await page.waitForTimeout(500)
         const { violations } = await new AxeBuilder({ page })
           .withTags(WCAG_AA)
@@ -66,7 +66,7 @@ for (const [width, height, colorScheme] of [
 test('French text is not clipped on the smallest screen', async ({ app, page }) => {
   test.slow()
   await page.setViewportSize({ width: 320, height: 568 })
-  await tour(app, async (screen) => {
+  await visitEveryScreen(app, async (screen) => {
     await app.setLanguage('fr')
     await page.waitForTimeout(300)
     expect.soft(await findClippedText(page), screen).toEqual([])

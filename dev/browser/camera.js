@@ -13,7 +13,7 @@ export function getPictureSize(isLandscape) {
 }
 
 /** Records a canvas. `onData` gets the whole file so far, as a phone's camera leaves it on disk. */
-export function recordCanvas(canvas, audioTracks, onData) {
+function recordCanvas(canvas, audioTracks, onData) {
   const chunks = []
   const stream = new MediaStream([...canvas.captureStream().getTracks(), ...audioTracks])
   // A WebM from MediaRecorder has no duration, and so cannot be sought.

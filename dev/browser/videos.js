@@ -1,13 +1,13 @@
-function nextEvent(video, name) {
+function waitForEvent(video, name) {
   return new Promise((resolve, reject) => {
     video.addEventListener(name, () => resolve(video), { once: true })
     video.addEventListener('error', () => reject(video.error), { once: true })
   })
 }
 
-function load(uri) {
+function loadVideo(uri) {
   const video = Object.assign(document.createElement('video'), { src: uri, muted: true })
-  return nextEvent(video, 'loadeddata')
+  return waitForEvent(video, 'loadeddata')
 }
 
 export function encodeJpeg(canvas) {
@@ -18,7 +18,7 @@ export function encodeJpeg(canvas) {
 export function createVideos(disk) {
   return {
     readDuration: (uri) =>
-      load(uri).then(
+      loadVideo(uri).then(
         ({ duration }) => Math.round(duration * 1000),
         () => 0,
       ),
@@ -26,9 +26,9 @@ export function createVideos(disk) {
     setCameraInUse() {},
 
     async createThumbnail(videoUri, atMs) {
-      const video = await load(videoUri)
+      const video = await loadVideo(videoUri)
       video.currentTime = atMs / 1000
-      await nextEvent(video, 'seeked')
+      await waitForEvent(video, 'seeked')
 
       const size = { width: video.videoWidth, height: video.videoHeight }
       const canvas = Object.assign(document.createElement('canvas'), size)

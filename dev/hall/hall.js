@@ -37,7 +37,7 @@ export function createHall(seed = 1) {
     }
   })
 
-  function broadcast(box) {
+  function broadcastAdvert(box) {
     box.advanceTo(getTimestampMs())
     if (!box.isSilent) air.emit({ ...box.packet(), rssi: box.rssi + random.between(-5, 5) })
   }
@@ -78,7 +78,7 @@ export function createHall(seed = 1) {
       const box = createSimulatedBox({ address: random.address(), at: getTimestampMs(), ...fields })
       if (target) box.play(fenceAllDay(box, createRandom(random.between(1, 1e6)), target))
       hall.boxes.push(box)
-      ticker ??= setInterval(() => hall.boxes.forEach(broadcast), ADVERT_INTERVAL_MS)
+      ticker ??= setInterval(() => hall.boxes.forEach(broadcastAdvert), ADVERT_INTERVAL_MS)
       return box
     },
 
@@ -86,7 +86,7 @@ export function createHall(seed = 1) {
     work(box, action) {
       box.advanceTo(getTimestampMs())
       action(box)
-      broadcast(box)
+      broadcastAdvert(box)
     },
   }
   return hall

@@ -5,12 +5,12 @@ import { fenceAllDay, clearLightsAfterDelay } from '../hall/fencing'
 const NEXT_P_CARD = { none: 'yellow', yellow: 'red', red: null }
 const NEXT_WEAPON = { foil: 'epee', epee: 'sabre', sabre: 'foil' }
 
-function light(box, side, kind, frozenMs) {
+function lightLamp(box, side, kind, frozenMs) {
   box.hit(side, kind, frozenMs)
   box.play(clearLightsAfterDelay(box))
 }
 
-function toggle(box, label, field) {
+function createToggle(box, label, field) {
   return { label, isOn: box.state[field], run: () => box.set({ [field]: !box.state[field] }) }
 }
 
@@ -25,10 +25,10 @@ function sideControls(box, side) {
   })
 
   return [
-    { label: 'On target', run: () => light(box, side, 'onTarget') },
-    { label: 'Off target', run: () => light(box, side, 'offTarget') },
-    { label: 'Late', run: () => light(box, side, 'late', 183) },
-    { label: 'Whipover', run: () => light(box, side, 'whipover', 9) },
+    { label: 'On target', run: () => lightLamp(box, side, 'onTarget') },
+    { label: 'Off target', run: () => lightLamp(box, side, 'offTarget') },
+    { label: 'Late', run: () => lightLamp(box, side, 'late', 183) },
+    { label: 'Whipover', run: () => lightLamp(box, side, 'whipover', 9) },
     { label: '+1', run: () => box.award(side) },
     { label: '−1', run: () => box.award(side, -1) },
     card('Yellow', 'yellow', !cards.yellow),
@@ -39,8 +39,8 @@ function sideControls(box, side) {
       isOn: hasPriority,
       run: () => box.set({ priority: hasPriority ? null : side, clockMs: 60_000 }),
     },
-    toggle(box, 'Short', short),
-    toggle(box, 'Fault', fault),
+    createToggle(box, 'Short', short),
+    createToggle(box, 'Fault', fault),
   ]
 }
 
@@ -48,7 +48,7 @@ function boutControls(box) {
   const { onBreak, weapon, period } = box.state
   const clockAfterBreakButton = { clockMs: onBreak ? 180_000 : 60_000, clockRunning: !onBreak }
   return [
-    toggle(box, 'Clock', 'clockRunning'),
+    createToggle(box, 'Clock', 'clockRunning'),
     { label: 'Last 12 s', run: () => box.set({ clockMs: 12_000, clockRunning: true }) },
     {
       label: 'Break',
@@ -58,7 +58,7 @@ function boutControls(box) {
     { label: 'Next period', run: () => box.set({ period: (period % 9) + 1 }) },
     { label: 'Next weapon', run: () => box.set({ weapon: NEXT_WEAPON[weapon] }) },
     { label: 'Clear', run: box.clear },
-    toggle(box, 'Sleep', 'sleeping'),
+    createToggle(box, 'Sleep', 'sleeping'),
   ]
 }
 

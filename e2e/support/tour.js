@@ -55,7 +55,7 @@ const CROWDED_LIBRARY = [
 ]
 
 /** Visits every screen and dialog with the hardest content, and calls `visit(name)` at each. */
-async function tour(app, visit) {
+async function visitEveryScreen(app, visit) {
   await app.open()
   await app.button('Library').click()
   await app.text(/^No recordings yet/).waitFor()
@@ -121,4 +121,4 @@ async function tour(app, visit) {
   await visit('grid-lost')
 }
 
-module.exports = { tour }
+module.exports = { visitEveryScreen }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { launchApp } from '../support/launchApp'
-import { getButton, press, renderApp } from '../support/renderApp'
+import { getButton, pressButtons, renderApp } from '../support/renderApp'
 import { storeRecordings } from '../support/storedRecordings'
 
 async function openDetails(fields) {
@@ -10,7 +10,7 @@ async function openDetails(fields) {
     { leftName: 'MAYA', rightName: 'Chen' },
   )
   await renderApp()
-  await press('Library', /^Semi/, 'More options', 'Edit details')
+  await pressButtons('Library', /^Semi/, 'More options', 'Edit details')
 }
 
 function fillFields(textsByLabel) {
@@ -19,7 +19,7 @@ function fillFields(textsByLabel) {
 }
 
 async function saveAndReadBack() {
-  await press('Save')
+  await pressButtons('Save')
   return (await launchApp()).getRecordings()[0]
 }
 

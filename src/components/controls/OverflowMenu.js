@@ -18,7 +18,7 @@ const OverflowMenu = ({ icon = 'dots-vertical', label, items }) => {
   const { right } = useSafeAreaInsets()
   const [isOpen, setIsOpen] = useState(false)
 
-  function choose(item) {
+  function handleChoice(item) {
     setIsOpen(false)
     item.onPress()
   }
@@ -42,7 +42,12 @@ const OverflowMenu = ({ icon = 'dots-vertical', label, items }) => {
           >
             <ScrollView role="menu" style={styles.rows}>
               {items.filter(Boolean).map((item) => (
-                <ListRow key={item.title} {...item} role="menuitem" onPress={() => choose(item)} />
+                <ListRow
+                  key={item.title}
+                  {...item}
+                  role="menuitem"
+                  onPress={() => handleChoice(item)}
+                />
               ))}
             </ScrollView>
           </Modal>

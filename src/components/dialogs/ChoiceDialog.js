@@ -7,7 +7,7 @@ import AppDialog from './AppDialog'
 const ChoiceDialog = ({ title, help, choices, chosen, onChoose, onClose }) => {
   const { colors } = useTheme()
 
-  function choose(value) {
+  function handleChoice(value) {
     onClose()
     onChoose(value)
   }
@@ -23,7 +23,7 @@ const ChoiceDialog = ({ title, help, choices, chosen, onChoose, onClose }) => {
             aria-checked={value === chosen}
             icon={value === chosen ? 'radiobox-marked' : 'radiobox-blank'}
             iconColor={value === chosen ? colors.primary : undefined}
-            onPress={() => choose(value)}
+            onPress={() => handleChoice(value)}
           />
         ))}
       </View>
