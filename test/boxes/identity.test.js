@@ -61,6 +61,14 @@ describe('a strip number with one box', () => {
     expect(harness.getScoresByLabel()).toEqual({ A: '4-3' })
   })
 
+  test('stays with a new address once the user has labelled that bout', () => {
+    const harness = labelBoxes(createBox('A', '4-3'))
+    harness.advertise(20_000, createBox('N', '9-9'))
+    harness.setLabel('SkF:1', 'N')
+    harness.advertise(3000, createBox('N', '9-9'), createBox('A2', '4-3'))
+    expect(harness.getScoresByLabel()).toEqual({ N: '9-9' })
+  })
+
   test('shows no result for a bout that a spare interrupted', () => {
     const harness = labelBoxes(createBox('A', '4-3'))
     harness.advertise(3000, createBox('A', '4-3'), createBox('N', '0-0'))

@@ -21,11 +21,11 @@ test('leaving a recording releases every player', async () => {
 test('double taps on Start and Stop make one whole recording', async () => {
   const app = await openRecorder()
   const recordButton = getButton('Start recording')
-  for (const waitMs of [4850, 0]) {
+  for (const delayMs of [4850, 0]) {
     await act(async () => [1, 2].forEach(() => fireEvent.press(recordButton)))
     await waitMs(150)
     fireEvent.press(recordButton)
-    await waitMs(waitMs)
+    await waitMs(delayMs)
   }
   await layOut()
   expect(phone.camera.captureCount).toBe(1)

@@ -154,9 +154,12 @@ export function createAddressRegistry(host) {
       for (const source of sourcesByAddress.values()) if (!source.box) removeSource(source)
     },
 
-    /** Establishes `boxId`, and the boxes that are live under the same name, as twins. */
+    /** Makes the current source of `boxId` final, and the boxes that are live beside it its twins. */
     establishBox(boxId, timestampMs) {
-      for (const box of findBox(boxId)?.group.boxes ?? []) {
+      const group = findBox(boxId)?.group
+      if (!group) return
+      commitAssignments(group)
+      for (const box of group.boxes) {
         const isLive = timestampMs - box.source.timestampMs < FADING_AFTER_MS
         if (isLive || box.id === boxId) box.transientSinceMs = null
       }
