@@ -6,4 +6,7 @@ config.watchFolders = [path.dirname(__dirname)]
 // SQLite runs as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm')
 
+// As in ../metro.config.js.
+config.cacheVersion = __dirname
+
 module.exports = config
