@@ -33,6 +33,7 @@ function getPairCost({ anchor }, { firstAdvert, rssi }) {
 }
 
 function getEarlierSilenceCost({ anchor }, latestAdvertMs) {
+  // Both are -Infinity for boxes restored without an advert, and their difference would be NaN.
   if (anchor.timestampMs === latestAdvertMs) return 0
   const share = Math.min((latestAdvertMs - anchor.timestampMs) / MAX_EARLIER_SILENCE_MS, 1)
   return MAX_EARLIER_SILENCE_COST * share ** 2

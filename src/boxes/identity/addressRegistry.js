@@ -1,12 +1,12 @@
 import { HOUR, MINUTE } from '../../time'
 import { getAdvertisedName, getGroupName } from '../boxId'
-import { FADING_AFTER_MS, LOST_AFTER_MS, UNLISTED_AFTER_MS } from '../presence'
+import { LOST_AFTER_MS, UNLISTED_AFTER_MS } from '../presence'
 import { updateAssignments } from './assignment'
 import { confirmBox } from './confirmation'
 import { inferGroupName } from './namelessSources'
 import { createRenumberingTracker } from './renumbering'
 import { createSnapshot, restoreSource } from './snapshots'
-import { createSource, isReplaced, recordAdvert } from './source'
+import { createSource, isReplaced, isSourceLive, recordAdvert } from './source'
 import {
   addBox,
   commitAssignments,
@@ -160,8 +160,7 @@ export function createAddressRegistry(host) {
       if (!group) return
       commitAssignments(group)
       for (const box of group.boxes) {
-        const isLive = timestampMs - box.source.timestampMs < FADING_AFTER_MS
-        if (isLive || box.id === boxId) box.transientSinceMs = null
+        if (isSourceLive(box.source, timestampMs) || box.id === boxId) box.transientSinceMs = null
       }
     },
 

@@ -1,10 +1,9 @@
 // Decides when a strip number's sources are matched, and applies the result.
 import { MINUTE } from '../../time'
-import { FADING_AFTER_MS } from '../presence'
 import { matchAddresses } from './addressMatching'
 import { followRecordedRotations, isCommitDue } from './commitment'
 import { withdrawQuestions } from './confirmation'
-import { haveOverlapped } from './source'
+import { haveOverlapped, isSourceLive } from './source'
 import {
   addBox,
   assignSource,
@@ -112,7 +111,7 @@ function establishLastingTwins(group) {
 }
 
 export function updateAssignments(group, timestampMs) {
-  const isLive = (source) => timestampMs - source.timestampMs < FADING_AFTER_MS
+  const isLive = (source) => isSourceLive(source, timestampMs)
   const findReadySources = () =>
     [...group.pendingSources].filter((source) => isLive(source) && isReady(group, source))
 

@@ -1,5 +1,5 @@
 // Ends the question "Which bout is this box?", by the user's answer or by new evidence.
-import { FADING_AFTER_MS } from '../presence'
+import { isSourceLive } from './source'
 import {
   addBox,
   assignSource,
@@ -26,7 +26,7 @@ function addUnconfirmedBox(group, source) {
 export function confirmBox(box, shownAs, timestampMs) {
   const { group } = box
   const getLiveSource = ({ source }) =>
-    source.address && timestampMs - source.timestampMs < FADING_AFTER_MS ? source : null
+    source.address && isSourceLive(source, timestampMs) ? source : null
 
   if (shownAs !== box) {
     const wrongSource = getLiveSource(box)

@@ -1,6 +1,7 @@
 import { SECOND } from '../../time'
 import { getTotalScore } from '../bout'
 import { isSameBout } from '../model/likelihood'
+import { FADING_AFTER_MS } from '../presence'
 
 /**
  * One Bluetooth address under one name, with its latest advert.
@@ -60,6 +61,10 @@ export function recordAdvert(source, { data, rssi }, reading, timestampMs) {
 /** True if `packet` changes nothing about the identity of `source`, as almost all packets do. */
 export function isRoutineAdvert(source, { name }) {
   return source.box?.source === source && !source.box.isRemoved && (name === source.name || !name)
+}
+
+export function isSourceLive(source, timestampMs) {
+  return timestampMs - source.timestampMs < FADING_AFTER_MS
 }
 
 export function isReplaced(source) {
